@@ -1,0 +1,6 @@
+package main
+
+func (s *standIn) addInputFakes() {
+	s.addKeyboard()
+	s.addApps()
+}

@@ -1,0 +1,5 @@
+package companion
+
+func (c *Companion) registerMacros() error {
+	return nil
+}
