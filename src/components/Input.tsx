@@ -1,0 +1,41 @@
+import { useContext } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { INTERFACE_FONT } from '../constants/fonts';
+import { createThemedStyles } from '../hooks/createThemedStyles';
+import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
+import { useTokens } from '../hooks/useTokens';
+import { IsInSheetContext } from './Sheet';
+
+/** A themed text input without a frame. Inside a sheet, it keeps the sheet above the keyboard. */
+const Input = ({ style, ...inputProps }: TextInputProps) => {
+  const styles = useStyles();
+  const { colors, tones, isDark } = useTokens();
+  const isRightToLeft = useIsRightToLeft();
+  const Component = useContext(IsInSheetContext)
+    ? BottomSheetTextInput
+    : TextInput;
+  return (
+    <Component
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={tones.accent.foreground}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      disableFullscreenUI
+      {...inputProps}
+      style={[styles.input, isRightToLeft && styles.rightToLeft, style]}
+    />
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  input: {
+    minWidth: 0,
+    padding: 0,
+    color: colors.text,
+    fontFamily: INTERFACE_FONT.regular,
+    fontSize: 16,
+  },
+  rightToLeft: { textAlign: 'right' },
+}));
+
+export default Input;

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/design';
+import { createThemedStyles } from '../hooks/createThemedStyles';
+import type { Option } from '../types/common';
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** Read by screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+const SegmentedControl = <Value,>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) => {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text
+              variant="label"
+              tone={isSelected ? 'accent' : 'secondary'}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.tight,
+    borderWidth: 1,
+    borderRadius: RADIUS.segment,
+    borderColor: 'transparent',
+  },
+  selected: {
+    borderColor: tones.accent.foreground,
+    backgroundColor: tones.accent.surface,
+  },
+  label: { textAlign: 'center' },
+}));
+
+export default SegmentedControl;

@@ -1,0 +1,50 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { FALLBACK_LAYOUT_ID } from '../../constants/defaults';
+import type { Layout } from '../../types/layout';
+import { findLayoutForApp } from '../../utils/layoutSelection';
+import type { RootState } from '../types';
+
+export const selectBuiltInLayouts = (state: RootState): Layout[] =>
+  state.builtIns.layouts;
+
+/** Most recently changed first. */
+export const selectUserLayouts = createSelector(
+  [(state: RootState) => state.layouts],
+  layouts =>
+    Object.values(layouts).sort(
+      (first, second) =>
+        Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+    ),
+);
+
+export function selectLayoutById(
+  state: RootState,
+  layoutId: string,
+): Layout | undefined {
+  return (
+    state.layouts[layoutId] ??
+    selectBuiltInLayouts(state).find(({ id }) => id === layoutId)
+  );
+}
+
+export function selectLayoutForApp(
+  state: RootState,
+  bundleId: string,
+): Layout | undefined {
+  return findLayoutForApp(
+    bundleId,
+    selectUserLayouts(state),
+    selectBuiltInLayouts(state),
+  );
+}
+
+export const selectFallbackLayout = createSelector(
+  [selectBuiltInLayouts],
+  layouts => {
+    const layout = layouts.find(({ id }) => id === FALLBACK_LAYOUT_ID);
+    if (!layout) {
+      throw new Error(`built-in layout "${FALLBACK_LAYOUT_ID}" is missing`);
+    }
+    return layout;
+  },
+);

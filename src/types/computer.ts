@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import { createIntegerSchema, IdSchema, TimestampSchema } from './common';
+
+export const ComputerSchema = v.object({
+  id: IdSchema,
+  // Also names the keychain entry that holds the pair token.
+  pairingId: IdSchema,
+  name: v.string(),
+  host: v.string(),
+  port: createIntegerSchema(1, 65_535),
+  lastSeen: TimestampSchema,
+});
+
+export type Computer = v.InferOutput<typeof ComputerSchema>;
+
+export interface Address {
+  host: string;
+  port: number;
+}
+
+export interface DiscoveredComputer {
+  id: string;
+  name: string;
+  osVersion: string;
+  version: number;
+  hosts: string[];
+  port: number;
+}
