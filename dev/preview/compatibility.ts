@@ -1,0 +1,23 @@
+import { BackHandler, TextInput } from 'react-native';
+
+// BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});
+
+// A browser has no hardware Back, and react-native-web logs an error for each listener.
+Object.assign(BackHandler, { addEventListener: () => ({ remove() {} }) });
+
+// A browser scrolls even a clipped view to reveal a focused field, which displaces an opening sheet.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflow === 'hidden'
+    ) {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);
