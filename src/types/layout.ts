@@ -59,7 +59,7 @@ export const ControlSchema = v.object({
   resetValue: v.optional(FiniteNumberSchema),
 });
 
-export const LayoutSchema = v.object({
+const LayoutFieldsSchema = v.object({
   id: IdSchema,
   name: v.string(),
   category: v.picklist(CATEGORIES),
@@ -76,6 +76,17 @@ export const LayoutSchema = v.object({
   updatedAt: TimestampSchema,
 });
 
+export const LayoutSchema = v.pipe(
+  LayoutFieldsSchema,
+  v.check(
+    ({ rows, cols, controls }) =>
+      controls.every(
+        ({ row, col, w, h }) => row + h <= rows && col + w <= cols,
+      ),
+    'every control must lie within rows and cols',
+  ),
+);
+
 export type Control = v.InferOutput<typeof ControlSchema>;
 export type Layout = v.InferOutput<typeof LayoutSchema>;
 export type Category = (typeof CATEGORIES)[number];
@@ -83,3 +94,11 @@ export type ControlType = (typeof CONTROL_TYPES)[number];
 export type KeyBehavior = (typeof KEY_BEHAVIORS)[number];
 export type Tint = (typeof TINTS)[number];
 export type DeckWidgetKind = (typeof DECK_WIDGET_KINDS)[number];
+
+export type Cell = Pick<Control, 'row' | 'col'>;
+export type CellSpan = Pick<Control, 'w' | 'h'>;
+/** A rectangle of grid cells. */
+export type CellArea = Cell & CellSpan;
+export type GridSize = Pick<Layout, 'rows' | 'cols'>;
+/** A control that has no id or position yet. */
+export type ControlTemplate = Omit<Control, 'id' | 'row' | 'col'>;

@@ -1,7 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { FALLBACK_LAYOUT_ID } from '../../constants/defaults';
 import type { Layout } from '../../types/layout';
-import { findLayoutForApp } from '../../utils/layoutSelection';
+import {
+  findLayoutForApp,
+  isFallbackLayout,
+} from '../../utils/layoutSelection';
 import type { RootState } from '../types';
 
 export const selectBuiltInLayouts = (state: RootState): Layout[] =>
@@ -38,10 +41,13 @@ export function selectLayoutForApp(
   );
 }
 
+/** The layout for apps that have none: the user's replacement for Everyday, else Everyday. */
 export const selectFallbackLayout = createSelector(
-  [selectBuiltInLayouts],
-  layouts => {
-    const layout = layouts.find(({ id }) => id === FALLBACK_LAYOUT_ID);
+  [selectUserLayouts, selectBuiltInLayouts],
+  (userLayouts, builtInLayouts) => {
+    const layout =
+      userLayouts.find(isFallbackLayout) ??
+      builtInLayouts.find(isFallbackLayout);
     if (!layout) {
       throw new Error(`built-in layout "${FALLBACK_LAYOUT_ID}" is missing`);
     }

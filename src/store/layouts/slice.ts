@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Layout } from '../../types/layout';
+import { excludePatterns } from '../../utils/layoutSelection';
 
 const initialState: Record<string, Layout> = {};
 
@@ -7,7 +8,15 @@ export const layoutsSlice = createSlice({
   name: 'layouts',
   initialState,
   reducers: {
+    /** Stores the layout and removes its apps from every other user layout. */
     saveLayout(layouts, { payload }: PayloadAction<Layout>) {
+      // Reading the original state avoids creating an Immer draft of every layout.
+      Object.values(original(layouts) ?? {}).forEach(({ id, appBundleIds }) => {
+        const remaining = excludePatterns(appBundleIds, payload.appBundleIds);
+        if (remaining.length < appBundleIds.length) {
+          layouts[id].appBundleIds = remaining;
+        }
+      });
       layouts[payload.id] = payload;
     },
     deleteLayout(layouts, { payload: id }: PayloadAction<string>) {
