@@ -1,0 +1,132 @@
+import { useEffect, useState } from 'react';
+import { Modal, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_COLUMN_WIDTH, SPACING } from '../../constants/design';
+import { FULLSCREEN_AD_CLOSE_DELAY_SECONDS } from '../../constants/entitlement';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useCountdown } from '../../hooks/useCountdown';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { FullscreenCreative } from '../../services/commerce';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import IconButton from '../IconButton';
+import Text from '../Text';
+import AdBadge from './AdBadge';
+import { openAdTarget } from './openAdTarget';
+
+interface FullscreenCreativeViewProps {
+  creative: FullscreenCreative;
+  onClose(): void;
+}
+
+const FullscreenCreativeView = ({
+  creative,
+  onClose,
+}: FullscreenCreativeViewProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { activity, services } = useRuntime();
+  const [isMuted, setIsMuted] = useState(true);
+  const secondsLeft = useCountdown(FULLSCREEN_AD_CLOSE_DELAY_SECONDS);
+  const isClosable = secondsLeft === 0;
+
+  // The screensaver waits until the ad has closed.
+  useEffect(() => activity.beginActivity(), [activity]);
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={() => isClosable && onClose()}
+    >
+      <View
+        testID="fullscreen-ad"
+        style={[
+          styles.screen,
+          {
+            paddingTop: insets.top,
+            paddingBottom: Math.max(insets.bottom, SPACING.gap),
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        <View style={styles.header}>
+          <AdBadge />
+          <View style={styles.headline}>
+            <Text variant="rowTitle" numberOfLines={1}>
+              {creative.headline}
+            </Text>
+          </View>
+          <IconButton
+            icon={ExternalLink}
+            label={t('ads.learnMore')}
+            onPress={() => openAdTarget(creative.targetUrl)}
+          />
+          <IconButton
+            icon={isMuted ? VolumeX : Volume2}
+            label={t(isMuted ? 'ads.unmute' : 'ads.mute')}
+            onPress={() => setIsMuted(!isMuted)}
+          />
+        </View>
+        <services.VideoPlayer
+          uri={creative.videoUri}
+          isMuted={isMuted}
+          style={styles.video}
+          onEnd={onClose}
+          onError={onClose}
+        />
+        <View style={styles.actions}>
+          <ButtonRow>
+            <Button
+              variant="outlined"
+              label={t('ads.removeAds')}
+              isDisabled={!isClosable}
+              onPress={() => navigation.navigate('Account')}
+            />
+            <Button
+              label={
+                isClosable
+                  ? t('common.close')
+                  : t('ads.closeIn', { seconds: secondsLeft })
+              }
+              isDisabled={!isClosable}
+              onPress={onClose}
+            />
+          </ButtonRow>
+        </View>
+      </View>
+    </Modal>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: SPACING.gutter,
+    paddingEnd: SPACING.gap,
+  },
+  headline: { flex: 1, flexDirection: 'row', marginStart: SPACING.gap },
+  video: { flex: 1, overflow: 'hidden' },
+  actions: {
+    width: '100%',
+    maxWidth: MAX_COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.gap,
+  },
+}));
+
+export default FullscreenCreativeView;

@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AdState } from '../../types/entitlement';
+import {
+  addFullscreenImpression,
+  alignAdStateToClock,
+} from '../../utils/adSchedule';
+import { recordClockReading } from './entitlementSlice';
+
+const initialState: AdState = {
+  fullscreenShownToday: 0,
+  lastFullscreenAt: null,
+  day: null,
+};
+
+export const adStateSlice = createSlice({
+  name: 'adState',
+  initialState,
+  reducers: {
+    recordFullscreenImpression: (
+      adState,
+      { payload: now }: PayloadAction<number>,
+    ) => addFullscreenImpression(adState, now),
+  },
+  extraReducers: builder =>
+    builder.addCase(recordClockReading, (adState, { payload: now }) =>
+      alignAdStateToClock(adState, now),
+    ),
+});
+
+export const { recordFullscreenImpression } = adStateSlice.actions;

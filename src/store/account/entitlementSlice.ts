@@ -1,0 +1,97 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { PENDING_PURCHASE_TIMEOUT_MS } from '../../constants/entitlement';
+import {
+  EntitlementSchema,
+  type Refusal,
+  type Slot,
+} from '../../types/entitlement';
+import { calculateTrialDaysLeft } from '../../utils/entitlement';
+
+const initialState = v.parse(EntitlementSchema, {});
+
+/** The fields that belong to an account. The trial and an unverified payment belong to the device. */
+const SIGNED_OUT_FIELDS = {
+  email: null,
+  pro: false,
+  purchaseId: null,
+  lastVerified: null,
+  lastChecked: null,
+  refusal: null,
+  slots: [],
+};
+
+export const entitlementSlice = createSlice({
+  name: 'entitlement',
+  initialState,
+  reducers: {
+    /** Starts and ends the trial, and expires a pending purchase. The payload is epoch milliseconds. */
+    recordClockReading(entitlement, { payload: now }: PayloadAction<number>) {
+      entitlement.trialStart ??= new Date(now).toISOString();
+      entitlement.hasTrialEnded =
+        calculateTrialDaysLeft(entitlement, now) === 0;
+      const { purchasePendingSince } = entitlement;
+      if (
+        purchasePendingSince !== null &&
+        now - Date.parse(purchasePendingSince) >= PENDING_PURCHASE_TIMEOUT_MS
+      ) {
+        entitlement.purchasePendingSince = null;
+      }
+    },
+    recordSignIn(
+      entitlement,
+      { payload }: PayloadAction<{ email: string; deviceId: string }>,
+    ) {
+      if (entitlement.email !== payload.email) {
+        Object.assign(entitlement, SIGNED_OUT_FIELDS);
+      }
+      Object.assign(entitlement, payload, { lastChecked: null, refusal: null });
+    },
+    recordSignOut(entitlement) {
+      Object.assign(entitlement, SIGNED_OUT_FIELDS);
+    },
+    recordGrant(
+      entitlement,
+      { payload }: PayloadAction<{ purchaseId?: string; checkedAt: string }>,
+    ) {
+      entitlement.pro = true;
+      entitlement.purchaseId = payload.purchaseId ?? null;
+      entitlement.lastVerified = payload.checkedAt;
+      entitlement.lastChecked = payload.checkedAt;
+      entitlement.refusal = null;
+    },
+    /** Keeps `pro` and `lastVerified`: a refusal only stops Pro from being renewed. */
+    recordRefusal(
+      entitlement,
+      { payload }: PayloadAction<{ refusal: Refusal; checkedAt: string }>,
+    ) {
+      entitlement.refusal = payload.refusal;
+      entitlement.lastChecked = payload.checkedAt;
+    },
+    setSlots(entitlement, { payload }: PayloadAction<Slot[]>) {
+      entitlement.slots = payload;
+    },
+    recordPendingPurchase(entitlement, { payload }: PayloadAction<string>) {
+      entitlement.purchasePendingSince = payload;
+    },
+    saveReceipt(entitlement, { payload }: PayloadAction<string>) {
+      entitlement.unverifiedReceipt = payload;
+      entitlement.purchasePendingSince = null;
+    },
+    discardReceipt(entitlement) {
+      entitlement.unverifiedReceipt = null;
+    },
+  },
+});
+
+export const {
+  discardReceipt,
+  recordClockReading,
+  recordGrant,
+  recordPendingPurchase,
+  recordRefusal,
+  recordSignIn,
+  recordSignOut,
+  saveReceipt,
+  setSlots,
+} = entitlementSlice.actions;
