@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MacControlPad</string>
+    <string name="app_name">Mac Control Pad</string>
 </resources>

@@ -1,9 +1,7 @@
 <resources>
-
-    <!-- Base application theme. -->
+    <!-- Android 12 and later draw the launch screen from windowBackground and the app icon. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <item name="android:windowBackground">@android:color/black</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
-
 </resources>
