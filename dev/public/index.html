@@ -36,6 +36,9 @@
       textarea {
         outline: none;
       }
+      [data-testid='drag-handle'] {
+        touch-action: none;
+      }
     </style>
   </head>
   <body>

@@ -5,6 +5,7 @@ export const RESULT_ERRORS = [
   'pluginPermission',
   'wrongApp',
   'notRunning',
+  'alreadyRunning',
   'notFound',
   'ambiguous',
   'locked',
