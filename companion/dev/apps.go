@@ -2,6 +2,8 @@ package main
 
 import (
 	"context"
+	"slices"
+	"sync"
 
 	"maccontrolpad/companion/internal/apps"
 )
@@ -16,35 +18,88 @@ var installedApps = []apps.App{
 	{BundleID: "com.apple.Safari", Name: "Safari"},
 }
 
-// fakeApps starts with the first of installedApps in front.
+// fakeApps runs all of installedApps, with the first in front. It records "launch", "activate" and "openUrl".
 type fakeApps struct {
-	frontApps chan apps.App
+	events *eventLog
+
+	mutex       sync.Mutex
+	runningApps []apps.App
+	frontApp    apps.App
+	onChange    func(apps.App)
 }
 
 func (s *standIn) addApps() {
-	fake := &fakeApps{frontApps: make(chan apps.App)}
-	s.platform.FrontApp = fake
-	addControl(s.controls, "front-app", func(app apps.App) error {
-		fake.frontApps <- app
-		return nil
-	})
+	fake := &fakeApps{events: s.events, runningApps: slices.Clone(installedApps), frontApp: installedApps[0], onChange: func(apps.App) {}}
+	s.platform.FrontApp, s.platform.Apps = fake, fake
+	addControl(s.controls, "front-app", fake.setFrontApp)
+	addControl(s.controls, "quit-app", fake.quitApp)
 	for _, app := range installedApps {
 		s.controls.addButton("Front app", app.Name, "front-app", app)
 	}
 }
 
-func (f *fakeApps) WatchFrontApp(ctx context.Context, onChange func(apps.App)) error {
-	onChange(installedApps[0])
-	for {
-		select {
-		case app := <-f.frontApps:
-			onChange(app)
-		case <-ctx.Done():
-			return nil
-		}
+func (f *fakeApps) setFrontApp(app apps.App) error {
+	f.mutex.Lock()
+	defer f.mutex.Unlock()
+	if !slices.Contains(f.runningApps, app) {
+		f.runningApps = append(f.runningApps, app)
 	}
+	f.frontApp = app
+	f.onChange(app)
+	return nil
+}
+
+func (f *fakeApps) quitApp(bundleID string) error {
+	f.mutex.Lock()
+	defer f.mutex.Unlock()
+	f.runningApps = slices.DeleteFunc(f.runningApps, func(app apps.App) bool { return app.BundleID == bundleID })
+	return nil
+}
+
+func (f *fakeApps) WatchFrontApp(ctx context.Context, onChange func(apps.App)) error {
+	f.mutex.Lock()
+	f.onChange = onChange
+	onChange(f.frontApp)
+	f.mutex.Unlock()
+	<-ctx.Done()
+	return nil
 }
 
 func (f *fakeApps) ReadAppIcon(string) ([]byte, error) {
 	return nil, nil
+}
+
+func (f *fakeApps) ListInstalledApps(context.Context) ([]apps.App, error) {
+	return slices.Clone(installedApps), nil
+}
+
+func (f *fakeApps) ListRunningApps(context.Context) ([]apps.App, error) {
+	f.mutex.Lock()
+	defer f.mutex.Unlock()
+	return slices.Clone(f.runningApps), nil
+}
+
+func (f *fakeApps) LaunchApp(ctx context.Context, bundleID string) error {
+	f.events.record("launch", bundleID)
+	return f.bringAppForward(ctx, bundleID)
+}
+
+func (f *fakeApps) ActivateApp(ctx context.Context, bundleID string) error {
+	f.events.record("activate", bundleID)
+	return f.bringAppForward(ctx, bundleID)
+}
+
+func (f *fakeApps) bringAppForward(ctx context.Context, bundleID string) error {
+	runningApps, err := f.ListRunningApps(ctx)
+	for _, app := range slices.Concat(runningApps, installedApps) {
+		if app.BundleID == bundleID {
+			return f.setFrontApp(app)
+		}
+	}
+	return err
+}
+
+func (f *fakeApps) OpenURL(_ context.Context, address string) error {
+	f.events.record("openUrl", address)
+	return nil
 }

@@ -4,15 +4,13 @@ import (
 	"slices"
 
 	"maccontrolpad/companion/internal/keyboard"
-	"maccontrolpad/companion/internal/protocol"
 )
 
 // fakeKeyboard records each transition as "keyDown" or "keyUp", each complete stroke as "shortcut",
 // and typed text as "text".
 type fakeKeyboard struct {
-	events      *eventLog
-	permissions *fakePermissions
-	layout      keyboard.Layout
+	events *eventLog
+	layout keyboard.Layout
 }
 
 func (s *standIn) addKeyboard() {
@@ -20,7 +18,7 @@ func (s *standIn) addKeyboard() {
 	for character := '!'; character <= '~'; character++ {
 		keymap[character] = keyboard.Position{Code: uint16(character)}
 	}
-	s.platform.Keyboard = &fakeKeyboard{events: s.events, permissions: s.permissions, layout: keyboard.Layout{Base: keymap}}
+	s.platform.Keyboard = &fakeKeyboard{events: s.events, layout: keyboard.Layout{Base: keymap}}
 }
 
 func (k *fakeKeyboard) ReadLayout() (keyboard.Layout, error) {
@@ -32,9 +30,6 @@ func (k *fakeKeyboard) PostKey(event keyboard.Event) error {
 		k.events.record("keyUp", event.Key.Name)
 		return nil
 	}
-	if err := k.permissions.requirePermission(protocol.PermissionAccessibility); err != nil {
-		return err
-	}
 	k.events.record("keyDown", event.Key.Name)
 	if isModifier := slices.Contains(event.Modifiers.ListNames(), event.Key.Name); !isModifier {
 		k.events.record("shortcut", keyboard.Stroke{Modifiers: event.Modifiers, Key: event.Key.Name}.String())
@@ -43,9 +38,6 @@ func (k *fakeKeyboard) PostKey(event keyboard.Event) error {
 }
 
 func (k *fakeKeyboard) PostText(text string) error {
-	if err := k.permissions.requirePermission(protocol.PermissionAccessibility); err != nil {
-		return err
-	}
 	k.events.record("text", text)
 	return nil
 }

@@ -46,7 +46,10 @@ func runStandIn() error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	computer := newStandIn(ctx, *computerName, dataDirectory)
+	computer, err := newStandIn(ctx, *computerName, dataDirectory)
+	if err != nil {
+		return err
+	}
 	program, err := computer.createCompanion(linkListener.Addr().(*net.TCPAddr))
 	if err != nil {
 		return err

@@ -22,7 +22,7 @@ type standIn struct {
 	permissions   *fakePermissions
 }
 
-func newStandIn(ctx context.Context, computerName string, dataDirectory *storage.Directory) *standIn {
+func newStandIn(ctx context.Context, computerName string, dataDirectory *storage.Directory) (*standIn, error) {
 	s := &standIn{
 		ctx:           ctx,
 		dataDirectory: dataDirectory,
@@ -32,11 +32,13 @@ func newStandIn(ctx context.Context, computerName string, dataDirectory *storage
 	s.addEventLog()
 	s.addPairingPrompt()
 	s.addPermissions()
-	s.addInputFakes()
+	if err := s.addInputFakes(); err != nil {
+		return nil, err
+	}
 	s.addCommandFakes()
 	s.addWidgetFakes()
 	s.addPluginFakes()
-	return s
+	return s, nil
 }
 
 // createCompanion builds the real companion on the fakes, and records the messages of its decks.

@@ -2,8 +2,11 @@
 package action
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
+	"math"
+	"time"
 
 	"maccontrolpad/companion/internal/protocol"
 )
@@ -22,6 +25,13 @@ const (
 	ClassInput
 )
 
+const (
+	// NoTimeout is the Timeout of an executor that runs until it finishes or is cancelled.
+	NoTimeout time.Duration = math.MaxInt64
+
+	defaultTimeout = 10 * time.Second
+)
+
 // Release ends a hold.
 type Release = func() error
 
@@ -29,9 +39,11 @@ type Release = func() error
 // answers CodeInvalid.
 type Executor[P any] struct {
 	Class Class
+	// Timeout bounds the context of each operation. Zero selects 10 seconds.
+	Timeout time.Duration
 	// Run performs a key press.
 	Run func(ctx context.Context, payload P) error
-	// Hold starts the action of a hold key.
+	// Hold starts the action of a hold key. Its context ends when it returns.
 	Hold func(ctx context.Context, payload P) (Release, error)
 	// Adjust applies the steps of an endless knob or a relative slider.
 	Adjust func(ctx context.Context, payload P, delta int) error
@@ -41,43 +53,14 @@ type Executor[P any] struct {
 	Move func(ctx context.Context, payload P, deltaX, deltaY float64) error
 }
 
-// operations is an Executor bound to one decoded payload.
-type operations interface {
-	run(ctx context.Context) error
-	hold(ctx context.Context) (Release, error)
-}
-
-type boundExecutor[P any] struct {
-	kind     string
-	executor Executor[P]
-	payload  P
-}
-
 // Register adds an action kind to engine. It must be called before the link accepts decks.
 func Register[P any](engine *Engine, kind string, executor Executor[P]) {
-	engine.kinds[kind] = registration{
-		class: executor.Class,
-		bindPayload: func(encoded json.RawMessage) (operations, error) {
-			payload, err := protocol.Decode[P](encoded)
-			return boundExecutor[P]{kind: kind, executor: executor, payload: payload}, err
-		},
+	engine.binders[kind] = func(encoded json.RawMessage) (boundAction, error) {
+		payload, err := protocol.Decode[P](encoded)
+		return boundAction{
+			class:      executor.Class,
+			timeout:    cmp.Or(executor.Timeout, defaultTimeout),
+			operations: boundExecutor[P]{kind: kind, executor: &executor, payload: payload},
+		}, err
 	}
-}
-
-func (b boundExecutor[P]) run(ctx context.Context) error {
-	if b.executor.Run == nil {
-		return b.refuseOperation("run")
-	}
-	return b.executor.Run(ctx, b.payload)
-}
-
-func (b boundExecutor[P]) hold(ctx context.Context) (Release, error) {
-	if b.executor.Hold == nil {
-		return nil, b.refuseOperation("hold")
-	}
-	return b.executor.Hold(ctx, b.payload)
-}
-
-func (b boundExecutor[P]) refuseOperation(operation string) error {
-	return protocol.Errorf(protocol.CodeInvalid, "action kind %q has no %s operation", b.kind, operation)
 }

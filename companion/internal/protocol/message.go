@@ -23,6 +23,7 @@ const (
 	PermissionAutomation      Permission = "automation"
 	PermissionCalendars       Permission = "calendars"
 	PermissionReminders       Permission = "reminders"
+	PermissionOBSPassword     Permission = "obsPassword"
 )
 
 // Action is what a control does. The executor of Kind decodes Payload.
