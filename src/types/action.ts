@@ -139,3 +139,16 @@ export interface ActionTarget {
   /** Brings the app forward instead of failing with wrongApp. */
   activate: boolean;
 }
+
+export interface ValueRange {
+  min: number;
+  max: number;
+  step: number;
+}
+
+/** Defaults for a control that is given the action. `icon` is a key of CONTROL_ICONS. */
+export interface ActionSuggestion {
+  label: string;
+  icon?: string;
+  range?: ValueRange;
+}

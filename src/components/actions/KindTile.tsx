@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { RADIUS, SPACING } from '../../constants/design';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectPlugins } from '../../store/plugins/selectors';
+import type { ActionKind } from '../../types/action';
+import IconTile from '../IconTile';
+import Text from '../Text';
+import Touchable from '../Touchable';
+import { KIND_APPEARANCES } from './actionKinds';
+import { useIsKindSupported } from './useIsKindSupported';
+
+interface KindTileProps {
+  kind: ActionKind;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+const KindTile = ({ kind, isSelected, onPress }: KindTileProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isSupported = useIsKindSupported(kind);
+  const pluginCount = useAppSelector(state => selectPlugins(state).length);
+  const { icon, tone } = KIND_APPEARANCES[kind];
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.tile, isSelected && styles.selected]}
+    >
+      <IconTile icon={icon} tone={isSupported ? tone : 'neutral'} size={36} />
+      <View style={styles.labels}>
+        <Text variant="label">{t(`actions.kinds.${kind}.name`)}</Text>
+        <Text tone={isSupported ? 'secondary' : 'warning'} style={styles.hint}>
+          {isSupported
+            ? t(`actions.kinds.${kind}.hint`, { amount: pluginCount })
+            : t('actions.unsupportedHint')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    minHeight: 62,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    paddingStart: SPACING.gap,
+    paddingEnd: SPACING.tight,
+    paddingVertical: SPACING.small,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: tones.accent.foreground },
+  labels: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  hint: { fontSize: 11, lineHeight: 14 },
+}));
+
+export default KindTile;

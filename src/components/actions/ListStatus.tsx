@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Inbox from 'lucide-react-native/icons/inbox';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { describeFailure } from '../../i18n/describeFailure';
+import type { Result } from '../../types/result';
+import Button from '../Button';
+import EmptyState from '../EmptyState';
+import LoadingState from '../LoadingState';
+
+/** A list that the computer supplies. */
+export interface ListSource {
+  /** null while loading. */
+  result: Result | null;
+  emptyTitle: string;
+  /** Says how to type an entry that the list lacks. */
+  typeHint: string;
+  reload(): void;
+}
+
+interface ListStatusProps {
+  source?: ListSource;
+  isFiltered: boolean;
+}
+
+/** Explains why a list has no rows. */
+const ListStatus = ({ source, isFiltered }: ListStatusProps) => {
+  const { t } = useTranslation();
+  if (!source || (source.result?.ok && isFiltered)) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('actions.list.noMatches')}
+        message={source?.typeHint ?? t('actions.list.noMatchesHint')}
+      />
+    );
+  }
+  const { result, emptyTitle, typeHint, reload } = source;
+  if (!result) {
+    return <LoadingState />;
+  }
+  if (!result.ok && result.error === 'disconnected') {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        title={t('actions.list.offlineTitle')}
+        message={typeHint}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={result.ok ? Inbox : CircleAlert}
+      tone={result.ok ? 'neutral' : 'warning'}
+      title={result.ok ? emptyTitle : describeFailure(t, result)}
+      message={typeHint}
+    >
+      <Button variant="outlined" label={t('common.retry')} onPress={reload} />
+    </EmptyState>
+  );
+};
+
+export default ListStatus;

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../../hooks/useAppSelector';
+import { selectPlugins } from '../../../store/plugins/selectors';
+import { isActionSuitable } from '../../../utils/actionUsage';
+import ChoiceList from './ChoiceList';
+import EmptyLibrary from './EmptyLibrary';
+import type { Choice, EditorProps } from './types';
+
+const PluginActionList = ({ usage, draft, onChange }: EditorProps) => {
+  const { t } = useTranslation();
+  const plugins = useAppSelector(selectPlugins);
+  const choices = plugins
+    .flatMap(({ id: pluginId, actions }) =>
+      actions.map(
+        ({ id: actionId }): Choice => ({
+          action: { kind: 'plugin', payload: { pluginId, actionId } },
+        }),
+      ),
+    )
+    .filter(({ action }) => isActionSuitable(action, usage, plugins));
+  if (choices.length === 0) {
+    return <EmptyLibrary kind="plugin" />;
+  }
+  return (
+    <ChoiceList
+      placeholder={t('actions.plugin.search')}
+      choices={choices}
+      draft={draft}
+      onChange={onChange}
+    />
+  );
+};
+
+export default PluginActionList;

@@ -1,0 +1,20 @@
+import type { Action } from '../../../types/action';
+import type { ActionUsage } from '../../../utils/actionUsage';
+
+export interface EditorProps {
+  usage: ActionUsage;
+  bundleId?: string;
+  /** null until the user has given a complete action. */
+  draft: Action | null;
+  onChange(draft: Action | null): void;
+}
+
+export interface Choice {
+  action: Action;
+  /** Replaces the action's own detail line. Empty removes it. */
+  subtitle?: string;
+  /** The shortcut that a menu shows beside the item. */
+  shortcut?: string;
+  /** Makes the row open a submenu instead of selecting its action. */
+  onOpen?(): void;
+}
