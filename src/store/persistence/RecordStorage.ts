@@ -70,8 +70,9 @@ export class RecordStorage {
     if (!slice) {
       return;
     }
+    // A read error fails the whole load: the record may be valid, so defaults must not replace it.
+    const text = await this.storage.getItem(key);
     try {
-      const text = await this.storage.getItem(key);
       this.savedValues.set(key, decodeRecord(slice.schema, text ?? ''));
     } catch {
       this.unreadableKeys.add(key);
