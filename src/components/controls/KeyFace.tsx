@@ -1,0 +1,90 @@
+import { View } from 'react-native';
+import { INTERFACE_FONT } from '../../constants/fonts';
+import { useTokens } from '../../hooks/useTokens';
+import {
+  calculateKeyMetrics,
+  MIN_DETAILED_SIDE,
+} from '../../utils/controlMetrics';
+import type { DeckTokens } from '../../utils/deckTokens';
+import Icon from '../Icon';
+import ControlText from './ControlText';
+import type { KeyAppearance } from './keyAppearance';
+import KeyBadge from './KeyBadge';
+import KeySurface, { type KeyOutline } from './KeySurface';
+
+interface KeyFaceProps {
+  appearance: KeyAppearance;
+  outline: KeyOutline;
+}
+
+const SURFACE_VARIANTS = {
+  key: 'plain',
+  activeKey: 'lit',
+  alertKey: 'lit',
+  panel: 'vacant',
+} as const;
+
+function selectIconColor(deck: DeckTokens, { faceName, tint }: KeyAppearance) {
+  if (faceName === 'key') {
+    return tint ? deck.tints[tint] : deck.key.text;
+  }
+  return faceName === 'panel' ? deck.panel.hint : deck[faceName].highlight;
+}
+
+const KeyFace = ({ appearance, outline }: KeyFaceProps) => {
+  const { theme, deck } = useTokens();
+  const { faceName, label, hint, icon, badge } = appearance;
+  const face = deck[faceName];
+  const variant = SURFACE_VARIANTS[faceName];
+  const { textWidth, iconSize, fontSize, hintFontSize, lineCount, gap } =
+    calculateKeyMetrics(theme, outline, label, icon !== undefined);
+  const isDetailed =
+    Math.min(outline.width, outline.height) >= MIN_DETAILED_SIDE;
+  // A defect must be readable on a small key too, where it takes the icon's room.
+  const isHintForced =
+    variant === 'vacant' &&
+    hint !== undefined &&
+    hintFontSize === 0 &&
+    fontSize > 0;
+  const hintSize = isHintForced ? fontSize * 0.85 : hintFontSize;
+  return (
+    <KeySurface outline={outline} face={face} variant={variant}>
+      {icon && !isHintForced && (
+        <View style={{ marginBottom: gap }}>
+          <Icon
+            icon={icon}
+            size={iconSize}
+            color={selectIconColor(deck, appearance)}
+          />
+        </View>
+      )}
+      {fontSize > 0 && (
+        <ControlText
+          color={variant === 'vacant' ? face.hint : face.text}
+          fontSize={fontSize}
+          maxWidth={textWidth}
+          lineCount={lineCount}
+        >
+          {label}
+        </ControlText>
+      )}
+      {hint !== undefined && hintSize > 0 && (
+        <View style={{ marginTop: gap / 2 }}>
+          <ControlText
+            color={face.hint}
+            fontSize={hintSize}
+            fontFamily={INTERFACE_FONT.regular}
+            maxWidth={textWidth}
+          >
+            {hint}
+          </ControlText>
+        </View>
+      )}
+      {badge && isDetailed && (
+        <KeyBadge kind={badge} face={face} outline={outline} />
+      )}
+    </KeySurface>
+  );
+};
+
+export default KeyFace;

@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { useTokens } from '../../hooks/useTokens';
+import { formatStep } from '../../utils/stepScale';
+import { RELEASE_FADE } from './motion';
+import type { Stepper } from './useStepper';
+
+interface ReadoutProps {
+  stepper: Stepper;
+  color: string;
+  fontSize: number;
+  width: number;
+  suffix?: string;
+  textAlign?: 'center' | 'right';
+}
+
+const UNKNOWN_TEXT = '–';
+
+const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
+
+/**
+ * A bounded control's value, or the steps of an endless control's current drag. It is a read-only
+ * input, because the UI thread can change the text of an input without a React render.
+ */
+const Readout = memo(
+  ({
+    stepper: { scale, stepIndex, isKnown, isTouched },
+    color,
+    fontSize,
+    width,
+    suffix = '',
+    textAlign = 'center',
+  }: ReadoutProps) => {
+    const fontFamily = useTokens().deck.numeralFont;
+    const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(
+      () => ({
+        text: isKnown.get()
+          ? formatStep(scale, stepIndex.get()) + suffix
+          : UNKNOWN_TEXT,
+      }),
+    );
+    const animatedStyle = useAnimatedStyle(() => ({
+      opacity: scale || isTouched.get() ? 1 : withTiming(0, RELEASE_FADE),
+    }));
+    return (
+      <Animated.View aria-hidden style={animatedStyle}>
+        <AnimatedTextInput
+          readOnly
+          tabIndex={-1}
+          allowFontScaling={false}
+          animatedProps={animatedProps}
+          style={[
+            styles.input,
+            {
+              color,
+              fontSize,
+              fontFamily,
+              width,
+              textAlign,
+              height: fontSize * 1.4,
+            },
+          ]}
+        />
+      </Animated.View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  input: {
+    padding: 0,
+    fontVariant: ['tabular-nums'],
+    includeFontPadding: false,
+  },
+});
+
+export default Readout;

@@ -1,0 +1,37 @@
+import type { Size } from '../../types/common';
+import {
+  calculateLabelSize,
+  LINE_HEIGHT_RATIO,
+  MIN_DETAILED_SIDE,
+} from '../../utils/controlMetrics';
+import { clamp } from '../../utils/number';
+import { getCellSide, type ControlFrameProps } from './controlProps';
+
+const MIN_LABELED_HEIGHT = 44;
+
+interface PanelLayout {
+  padding: number;
+  /** 0 if there is no room for a label. */
+  labelSize: number;
+  labelHeight: number;
+  /** The room above the label. */
+  content: Size;
+}
+
+/** Divides the panel of a knob, slider or pad between its content and its label. */
+export function calculatePanelLayout(frame: ControlFrameProps): PanelLayout {
+  const { width, height } = frame;
+  const padding = clamp(Math.min(width, height) * 0.06, 1, 14);
+  const hasLabel = width >= MIN_DETAILED_SIDE && height >= MIN_LABELED_HEIGHT;
+  const labelSize = hasLabel ? calculateLabelSize(getCellSide(frame)) : 0;
+  const labelHeight = hasLabel ? labelSize * LINE_HEIGHT_RATIO + padding : 0;
+  return {
+    padding,
+    labelSize,
+    labelHeight,
+    content: {
+      width: width - 2 * padding,
+      height: height - 2 * padding - labelHeight,
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Unsubscribe } from '../../types/common';
+import { ControlErrorMessageSchema } from '../../types/deck';
+import { SceneRenamedMessageSchema } from '../../types/messages';
+import { createFailure } from '../../services/link/Link';
+import { listBindings } from '../../utils/bindings';
+import { selectIsConnected } from '../connection/selectors';
+import { observeState } from '../observeState';
+import type { AppStore, ListenerContext } from '../types';
+import { followFrontApp, followLayoutChanges } from './paneListeners';
+import { renameScene } from './renameScene';
+import { selectDeckMessage, selectVisiblePanes } from './selectors';
+import { setDeckMessage } from './statusSlice';
+
+export const MESSAGE_DURATION_MS = 4000;
+
+/** Null while disconnected, so that each new connection receives the bindings. */
+const selectBindings = createSelector(
+  [selectVisiblePanes, selectIsConnected],
+  (panes, isConnected) => (isConnected ? listBindings(panes) : null),
+);
+
+function expireMessages(store: AppStore): Unsubscribe[] {
+  let expiryTimer: ReturnType<typeof setTimeout> | undefined;
+  return [
+    observeState(store, selectDeckMessage, message => {
+      clearTimeout(expiryTimer);
+      if (message) {
+        expiryTimer = setTimeout(
+          () => store.dispatch(setDeckMessage(null)),
+          MESSAGE_DURATION_MS,
+        );
+      }
+    }),
+    () => clearTimeout(expiryTimer),
+  ];
+}
+
+export function startListeners({
+  store,
+  link,
+}: ListenerContext): Unsubscribe[] {
+  return [
+    followLayoutChanges(store),
+    ...followFrontApp(store),
+    ...expireMessages(store),
+    observeState(store, selectBindings, controls => {
+      if (controls) {
+        link.send({ t: 'bind', controls });
+      }
+    }),
+    link.subscribe(SceneRenamedMessageSchema, ({ from, to }) =>
+      store.dispatch(renameScene(from, to)),
+    ),
+    link.subscribe(
+      ControlErrorMessageSchema,
+      ({ controlId, error, detail }) => {
+        // The last movement of a drag can arrive after a layout change has unbound its control.
+        if (
+          selectBindings(store.getState())?.some(({ id }) => id === controlId)
+        ) {
+          const failure = createFailure(error, detail);
+          store.dispatch(setDeckMessage({ kind: 'failure', failure }));
+        }
+      },
+    ),
+  ];
+}

@@ -1,0 +1,40 @@
+import type { Action } from '../../types/action';
+import type { Step } from '../../types/macro';
+import { createSceneAction, resolveSceneName } from '../../utils/scenes';
+import { saveLayout } from '../layouts/slice';
+import { saveMacro } from '../macros/slice';
+import type { AppThunk } from '../types';
+import { saveVoiceCommand } from '../voice/slice';
+
+/** Updates every stored action that names the scene `from`, and each key label that repeats that name. */
+export function renameScene(from: string, to: string): AppThunk {
+  const action = createSceneAction(to);
+  const isAffected = (owner: { action?: Action }) =>
+    owner.action !== undefined && resolveSceneName(owner.action, []) === from;
+  const isStepAffected = (step: Step) =>
+    step.type === 'action' && isAffected(step);
+
+  return (dispatch, getState) => {
+    const { layouts, macros, voiceCommands } = getState();
+    for (const layout of Object.values(layouts)) {
+      if (layout.controls.some(isAffected)) {
+        const controls = layout.controls.map(control => {
+          const label = control.label === from ? to : control.label;
+          return isAffected(control) ? { ...control, action, label } : control;
+        });
+        dispatch(saveLayout({ ...layout, controls }));
+      }
+    }
+    for (const macro of Object.values(macros)) {
+      if (macro.steps.some(isStepAffected)) {
+        const steps = macro.steps.map(step =>
+          isStepAffected(step) ? { ...step, action } : step,
+        );
+        dispatch(saveMacro({ ...macro, steps }));
+      }
+    }
+    for (const command of Object.values(voiceCommands).filter(isAffected)) {
+      dispatch(saveVoiceCommand({ ...command, action }));
+    }
+  };
+}

@@ -1,0 +1,12 @@
+import type { Control } from '../types/layout';
+
+/** Returns the name of the state that `control` toggles, or null if it is not a toggle key. */
+export function getToggleName(control: Control): string | null {
+  return control.behavior === 'toggle'
+    ? control.toggleName?.trim() || control.label.trim() || control.id
+    : null;
+}
+
+export function isSameToggle(firstName: string, secondName: string): boolean {
+  return firstName.toLowerCase() === secondName.toLowerCase();
+}
