@@ -3,8 +3,10 @@ import { MAX_PAUSE_MS, MAX_STEP_COUNT } from '../constants/limits';
 import { ActionSchema } from './action';
 import { createIntegerSchema, FiniteNumberSchema, IdSchema } from './common';
 
+export const CONDITION_FIELDS = ['frontApp', 'toggle'] as const;
+
 const ConditionSchema = v.object({
-  field: v.picklist(['frontApp', 'toggle']),
+  field: v.picklist(CONDITION_FIELDS),
   /** A bundle id, or the name of a toggle. */
   equals: v.string(),
   /** The name that the editor shows for the bundle id. */

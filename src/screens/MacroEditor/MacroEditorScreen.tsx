@@ -1,5 +1,94 @@
-import Screen from '../../components/Screen';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import DiscardGuard from '../../components/DiscardGuard';
+import NameSheet from '../../components/NameSheet';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../types/navigation';
+import EditorBar from './EditorBar';
+import EditorFrame from './EditorFrame';
+import StepList from './StepList';
+import StepPalette from './StepPalette';
+import { useMacroDraft } from './useMacroDraft';
+import { useMacroTest } from './useMacroTest';
+import { useStepEditor } from './useStepEditor';
+import { useStepScroller } from './useStepScroller';
 
-const MacroEditorScreen = () => <Screen title="MacroEditor" />;
+const MacroEditorScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'MacroEditor'>) => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const draft = useMacroDraft(route.params);
+  const editor = useStepEditor(draft.steps, draft.editSteps);
+  const test = useMacroTest(draft.id, draft.steps);
+  const scroller = useStepScroller(draft.steps.length);
+  const [namePurpose, setNamePurpose] = useState<'rename' | 'save' | null>(
+    null,
+  );
+
+  const { revealStep } = scroller;
+  const selectedIndex = editor.selected?.index;
+  const reachedIndex = test.progress?.reachedIndexes.at(-1);
+  useEffect(() => revealStep(selectedIndex), [revealStep, selectedIndex]);
+  useEffect(() => revealStep(reachedIndex), [revealStep, reachedIndex]);
+
+  useEffect(() => {
+    if (draft.isSaved) {
+      navigation.goBack();
+    }
+  }, [draft.isSaved, navigation]);
+
+  const saveWithName = (name: string) => {
+    draft.saveWithName(name);
+    showToast({ message: t('macros.saved', { name }) });
+  };
+
+  return (
+    <>
+      <EditorFrame
+        name={draft.name}
+        editor={editor}
+        list={
+          <StepList
+            editor={editor}
+            progress={test.progress}
+            scroller={scroller}
+          />
+        }
+        palette={
+          <StepPalette
+            {...draft.history}
+            insertionIndex={editor.insertionIndex}
+            stepCount={draft.steps.length}
+            commands={editor.commands}
+          />
+        }
+        bar={
+          <EditorBar
+            editor={editor}
+            test={test}
+            onRevealStep={revealStep}
+            onSave={() =>
+              draft.name ? saveWithName(draft.name) : setNamePurpose('save')
+            }
+          />
+        }
+        onRename={() => setNamePurpose('rename')}
+      />
+      <NameSheet
+        isOpen={namePurpose !== null}
+        title={t('macros.nameTitle')}
+        name={draft.name}
+        onSubmit={namePurpose === 'save' ? saveWithName : draft.setName}
+        onClose={() => setNamePurpose(null)}
+      />
+      <DiscardGuard
+        hasUnsavedChanges={draft.hasUnsavedChanges}
+        onDiscard={draft.discardChanges}
+      />
+    </>
+  );
+};
 
 export default MacroEditorScreen;

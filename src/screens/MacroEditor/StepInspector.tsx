@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import Text from '../../components/Text';
+import { SPACING } from '../../constants/design';
+import StepCommandBar from './StepCommandBar';
+import StepFields from './StepFields';
+import type { StepEditor } from './useStepEditor';
+
+interface StepInspectorProps {
+  editor: StepEditor;
+  index: number;
+}
+
+/** Explains and edits the step at `index`. Each change applies at once. */
+const StepInspector = ({ editor, index }: StepInspectorProps) => {
+  const { t } = useTranslation();
+  const step = editor.steps[index];
+  return (
+    <>
+      <Text tone="secondary" style={styles.help}>
+        {t(`macros.types.${step.type}.help`)}
+      </Text>
+      <StepFields
+        key={step.id}
+        step={step}
+        onChange={editor.commands.updateStep}
+      />
+      <StepCommandBar editor={editor} index={index} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  help: { marginTop: -SPACING.small, textAlign: 'center' },
+});
+
+export default StepInspector;

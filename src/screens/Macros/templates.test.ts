@@ -1,0 +1,23 @@
+import { i18n } from '../../i18n';
+import { listMacroProblems } from '../../utils/macroValidation';
+import { listTemplates } from './templates';
+
+describe('listTemplates', () => {
+  it.each(listTemplates(i18n.t, []))(
+    'offers $id ready to save',
+    ({ steps }) => {
+      expect(listMacroProblems(steps)).toEqual([]);
+    },
+  );
+
+  it("switches to the user's first scene before going live", () => {
+    const template = listTemplates(i18n.t, ['Intro', 'Camera']).find(
+      ({ id }) => id === 'goLive',
+    );
+
+    expect(template?.steps.at(-2)).toEqual({
+      type: 'action',
+      action: { kind: 'scene', payload: { scene: 'Intro' } },
+    });
+  });
+});
