@@ -3,6 +3,9 @@ import * as v from 'valibot';
 export const RESULT_ERRORS = [
   'permission',
   'pluginPermission',
+  'pluginSetting',
+  'unreachable',
+  'refused',
   'wrongApp',
   'notRunning',
   'alreadyRunning',
