@@ -148,9 +148,11 @@ paths:
       parameters:
         - name: lat
           in: query
+          x-go-type-skip-optional-pointer: false
           schema: { type: number, format: double, minimum: -90, maximum: 90 }
         - name: lon
           in: query
+          x-go-type-skip-optional-pointer: false
           schema: { type: number, format: double, minimum: -180, maximum: 180 }
         - name: city
           in: query
@@ -280,9 +282,15 @@ components:
           description: Up to 5 days, from the location's day at `fetchedAt`.
           items: { $ref: '#/components/schemas/ForecastDay' }
         location: { $ref: '#/components/schemas/Location' }
-        attribution:
-          type: string
-          description: A credit to the source, to show beside the data.
+        attribution: { $ref: '#/components/schemas/Attribution' }
+    Attribution:
+      type: object
+      description: A credit to the source, to show beside the data.
+      x-go-type-skip-optional-pointer: false
+      required: [text, url]
+      properties:
+        text: { type: string }
+        url: { type: string }
     ForecastDay:
       type: object
       required: [date, code, tempMin, tempMax]

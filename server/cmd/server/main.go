@@ -1,26 +1,25 @@
-// Command server serves the Mac Control Pad API.
+// Command server serves the Mac Control Pad API. docs/server.md lists its settings.
 package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"net/http"
+	"log/slog"
+	"net"
 	"os"
 	"os/signal"
 	"syscall"
-	"time"
 
-	"github.com/go-chi/chi/v5"
+	"github.com/caarlos0/env/v11"
+	"github.com/jackc/pgx/v5/pgxpool"
 
+	"maccontrolpad/server/internal/app"
 	"maccontrolpad/server/internal/config"
 	"maccontrolpad/server/internal/postgres"
 )
 
-const shutdownTimeout = 10 * time.Second
-
 func main() {
-	if err := runServer(); err != nil && !errors.Is(err, http.ErrServerClosed) {
+	if err := runServer(); err != nil {
 		fmt.Fprintln(os.Stderr, "server:", err)
 		os.Exit(1)
 	}
@@ -29,33 +28,33 @@ func main() {
 func runServer() error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
-	settings, err := config.Load(os.Getenv)
+	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {
 		return err
 	}
-	pool, err := postgres.Open(ctx, settings.DatabaseURL)
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
+	options, err := createOptions(settings, logger)
 	if err != nil {
 		return err
 	}
-	defer pool.Close()
 
-	router := chi.NewRouter()
-	router.Get("/healthz", func(writer http.ResponseWriter, request *http.Request) {
-		if pool.Ping(request.Context()) != nil {
-			writer.WriteHeader(http.StatusServiceUnavailable)
-			return
-		}
-		writer.WriteHeader(http.StatusNoContent)
-	})
-	server := &http.Server{Addr: settings.ListenAddress, Handler: router, ReadHeaderTimeout: 5 * time.Second}
-	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.ListenAndServe() }()
-	select {
-	case err := <-serveErrors:
-		return err
-	case <-ctx.Done():
-		shutdownContext, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
-		defer cancel()
-		return server.Shutdown(shutdownContext)
+	poolConfig, err := pgxpool.ParseConfig(settings.DatabaseURL)
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	if options.Pool, err = postgres.Open(ctx, poolConfig); err != nil {
+		return err
+	}
+	defer options.Pool.Close()
+
+	server, err := app.New(options)
+	if err != nil {
+		return err
+	}
+	listener, err := net.Listen("tcp", settings.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
+	}
+	logger.Info("listening", "address", listener.Addr().String())
+	return server.Serve(ctx, listener)
 }

@@ -1,4 +1,4 @@
-// Package postgres stores the server's data.
+// Package postgres opens the server's database.
 package postgres
 
 import (
@@ -13,11 +13,12 @@ import (
 	"maccontrolpad/server/migrations"
 )
 
-// Open connects to the database at databaseURL and applies pending migrations.
-func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+// Open connects to the database and applies pending migrations.
+func Open(ctx context.Context, config *pgxpool.Config) (*pgxpool.Pool, error) {
+	// The pool keeps its context, and must outlive ctx while requests drain.
+	pool, err := pgxpool.NewWithConfig(context.WithoutCancel(ctx), config)
 	if err != nil {
-		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
 	if err := applyMigrations(ctx, pool); err != nil {
 		pool.Close()

@@ -28,7 +28,7 @@ export const WeatherSchema: v.GenericSchema<Weather> = v.object({
     lon: v.number(),
     timeZone: v.string(),
   }),
-  attribution: v.optional(v.string()),
+  attribution: v.optional(v.object({ text: v.string(), url: v.string() })),
 });
 
 /** Two decimals are about 1 km, so the exact position never leaves the device. */
