@@ -10,19 +10,6 @@ import (
 	"maccontrolpad/companion/internal/protocol"
 )
 
-type actionMessage struct {
-	Action protocol.Action  `json:"action"`
-	Phase  string           `json:"phase"`
-	Target *protocol.Target `json:"target"`
-}
-
-// press is a decoded "action" message.
-type press struct {
-	actionMessage
-	bound      boundAction
-	receivedAt time.Time
-}
-
 // task performs a press once its turn has come.
 type task func(context.Context) error
 
@@ -94,7 +81,7 @@ func (d *dispatcher) createTask(request press) (task, error) {
 	}
 	switch request.Phase {
 	case "":
-		return func(ctx context.Context) error { return d.performPress(ctx, request, request.bound.run) }, nil
+		return func(ctx context.Context) error { return d.performPress(ctx, request, request.callExecutor) }, nil
 	case "down":
 		return d.createDownTask(request)
 	default:

@@ -38,15 +38,16 @@ func (e *Engine) GuardInput(ctx context.Context) error {
 		if err := e.desktop.FocusTarget(ctx, *target); err != nil {
 			return err
 		}
-		ClearTarget(ctx)
+		ReplaceTarget(ctx, nil)
 	}
 	return ctx.Err()
 }
 
-// ClearTarget lets the remaining steps of a macro or plugin action act on whichever app is in front.
-func ClearTarget(ctx context.Context) {
+// ReplaceTarget sets the target of the remaining steps of a macro or plugin action. After nil, they
+// act on whichever app is in front.
+func ReplaceTarget(ctx context.Context, target *protocol.Target) {
 	if pending, found := ctx.Value(targetKey{}).(*pendingTarget); found {
-		pending.Store(nil)
+		pending.Store(target)
 	}
 }
 
@@ -58,10 +59,9 @@ func getTarget(ctx context.Context) *protocol.Target {
 }
 
 func withTarget(ctx context.Context, target *protocol.Target) context.Context {
-	if target == nil || len(target.BundleIDs) == 0 {
-		return ctx
-	}
 	pending := &pendingTarget{}
-	pending.Store(target)
+	if target != nil && len(target.BundleIDs) > 0 {
+		pending.Store(target)
+	}
 	return context.WithValue(ctx, targetKey{}, pending)
 }

@@ -55,26 +55,26 @@ func (m *movement) merge(next *movement) (isMerged bool) {
 // apply calls the control's executor. Input that is late is dropped, which is not a failure.
 func (m *movement) apply(ctx context.Context) error {
 	if m.control.action.class != ClassInput {
-		return m.callExecutor(ctx)
+		return m.callExecutor(ctx, m.control.action)
 	}
 	ctx, cancel := context.WithDeadline(ctx, m.receivedAt.Add(maxInputDelay))
 	defer cancel()
 	if ctx.Err() != nil {
 		return nil
 	}
-	if err := m.callExecutor(ctx); !errors.Is(err, context.DeadlineExceeded) {
+	if err := m.callExecutor(ctx, m.control.action); !errors.Is(err, context.DeadlineExceeded) {
 		return err
 	}
 	return nil
 }
 
-func (m *movement) callExecutor(ctx context.Context) error {
+func (m *movement) callExecutor(ctx context.Context, bound boundAction) error {
 	switch m.Type {
 	case "knob":
-		return m.control.action.adjust(ctx, m.Delta)
+		return bound.adjust(ctx, m.Delta)
 	case "value":
-		return m.control.action.setValue(ctx, *m.Value)
+		return bound.setValue(ctx, *m.Value)
 	default:
-		return m.control.action.move(ctx, m.DeltaX, m.DeltaY)
+		return bound.move(ctx, m.DeltaX, m.DeltaY)
 	}
 }

@@ -1,6 +1,7 @@
 package apps
 
 import (
+	"cmp"
 	"context"
 	"slices"
 	"strings"
@@ -14,55 +15,51 @@ const (
 	activationPollInterval = 5 * time.Millisecond
 )
 
-// Focuser makes sure that input reaches the app that it is meant for.
-type Focuser struct {
-	Driver      Driver
-	GetFrontApp func() App
-}
-
 // FocusTarget returns nil once an app of target is in front. It never starts an app.
-func (f Focuser) FocusTarget(ctx context.Context, target protocol.Target) error {
-	isTarget := func(app App) bool {
-		return slices.ContainsFunc(target.BundleIDs, func(pattern string) bool { return MatchBundleID(pattern, app.BundleID) })
-	}
-	if isTarget(f.GetFrontApp()) {
+func (l Launcher) FocusTarget(ctx context.Context, target protocol.Target) error {
+	if _, isInFront := findTargetApp(target, l.GetFrontApp()); isInFront {
 		return nil
 	}
-	if !target.Activate {
-		return f.newWrongAppError(target)
+	if target.Activate {
+		if err := l.activateTarget(ctx, target); err != nil || l.waitUntilInFront(ctx, target, activationTimeout) {
+			return err
+		}
 	}
-	runningApps, err := f.Driver.ListRunningApps(ctx)
+	return cmp.Or(ctx.Err(), protocol.Errorf(protocol.CodeWrongApp, "front app is %q, expected one of %q", l.GetFrontApp().BundleID, target.BundleIDs))
+}
+
+func (l Launcher) activateTarget(ctx context.Context, target protocol.Target) error {
+	runningApps, err := l.Driver.ListRunningApps(ctx)
 	if err != nil {
 		return err
 	}
-	index := slices.IndexFunc(runningApps, isTarget)
-	if index < 0 {
-		return protocol.Errorf(protocol.CodeNotRunning, "%s", f.findName(ctx, target, isTarget))
+	if app, isRunning := findTargetApp(target, runningApps...); isRunning {
+		return l.Driver.ActivateApp(ctx, app.BundleID)
 	}
-	if err := f.Driver.ActivateApp(ctx, runningApps[index].BundleID); err != nil {
+	installedApps, err := l.Driver.ListInstalledApps(ctx)
+	if err != nil {
 		return err
 	}
-	for timeout := time.After(activationTimeout); !isTarget(f.GetFrontApp()); {
-		select {
-		case <-time.After(activationPollInterval):
-		case <-timeout:
-			return f.newWrongAppError(target)
-		case <-ctx.Done():
-			return ctx.Err()
+	app, _ := findTargetApp(target, installedApps...)
+	return protocol.Errorf(protocol.CodeNotRunning, "%s", cmp.Or(app.Name, strings.TrimRight(target.BundleIDs[0], ".*")))
+}
+
+func (l Launcher) waitUntilInFront(ctx context.Context, target protocol.Target, timeout time.Duration) (isInFront bool) {
+	ctx, cancel := context.WithTimeout(ctx, timeout)
+	defer cancel()
+	for {
+		if _, isInFront := findTargetApp(target, l.GetFrontApp()); isInFront || ctx.Err() != nil {
+			return isInFront
+		}
+		time.Sleep(activationPollInterval)
+	}
+}
+
+func findTargetApp(target protocol.Target, candidates ...App) (app App, found bool) {
+	for _, app := range candidates {
+		if slices.ContainsFunc(target.BundleIDs, func(pattern string) bool { return MatchBundleID(pattern, app.BundleID) }) {
+			return app, true
 		}
 	}
-	return nil
-}
-
-// findName returns the name of the target's app, or its bundle id if it is not installed.
-func (f Focuser) findName(ctx context.Context, target protocol.Target, isTarget func(App) bool) string {
-	installedApps, err := f.Driver.ListInstalledApps(ctx)
-	if index := slices.IndexFunc(installedApps, isTarget); err == nil && index >= 0 {
-		return installedApps[index].Name
-	}
-	return strings.TrimRight(target.BundleIDs[0], ".*")
-}
-
-func (f Focuser) newWrongAppError(target protocol.Target) error {
-	return protocol.Errorf(protocol.CodeWrongApp, "front app is %q, expected one of %q", f.GetFrontApp().BundleID, target.BundleIDs)
+	return App{}, false
 }

@@ -7,6 +7,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"time"
 
 	"maccontrolpad/companion/internal/action"
 	"maccontrolpad/companion/internal/label"
@@ -14,21 +15,24 @@ import (
 	"maccontrolpad/companion/internal/protocol"
 )
 
+// launchTimeout bounds the wait for a started app to come forward.
+const launchTimeout = 5 * time.Second
+
 type launchPayload struct {
 	App
 	URL string `json:"url"`
 }
 
-// Launcher performs "launch" actions and answers the "apps" query.
+// Launcher starts apps, brings them forward and answers the "apps" query.
 type Launcher struct {
-	Driver Driver
+	Driver      Driver
+	GetFrontApp func() App
 }
 
 // RegisterActions adds the "launch" action kind to engine.
 func (l Launcher) RegisterActions(engine *action.Engine) {
 	action.Register(engine, "launch", action.Executor[launchPayload]{
 		Run: func(ctx context.Context, payload launchPayload) error {
-			action.ClearTarget(ctx)
 			if payload.URL != "" {
 				return l.openURL(ctx, payload.URL)
 			}
@@ -77,7 +81,15 @@ func (l Launcher) launchApp(ctx context.Context, requested App) error {
 	if err != nil {
 		return err
 	}
-	return l.Driver.LaunchApp(ctx, app.BundleID)
+	if err := l.Driver.LaunchApp(ctx, app.BundleID); err != nil {
+		return err
+	}
+	// An app without a window never comes forward. That is no failure, but a macro's next keys must
+	// not reach the previous app.
+	target := protocol.Target{BundleIDs: []string{app.BundleID}}
+	action.ReplaceTarget(ctx, &target)
+	l.waitUntilInFront(ctx, target, launchTimeout)
+	return ctx.Err()
 }
 
 // findApp prefers the bundle id, and the last name among the matches of a prefix, which is the newest
@@ -110,5 +122,6 @@ func (l Launcher) openURL(ctx context.Context, address string) error {
 	if err != nil || (parsed.Scheme != "http" && parsed.Scheme != "https") || parsed.Hostname() == "" {
 		return protocol.Errorf(protocol.CodeInvalid, "url must be an HTTP or HTTPS address, received %q", address)
 	}
+	action.ReplaceTarget(ctx, nil)
 	return l.Driver.OpenURL(ctx, parsed.String())
 }

@@ -25,15 +25,15 @@ type InputPlatform struct {
 }
 
 func (c *Companion) registerInput() error {
+	launcher := apps.Launcher{Driver: c.platform.Apps, GetFrontApp: c.frontApp.FrontApp}
 	c.engine.SetDesktop(action.Desktop{
 		IsScreenLocked: c.platform.IsScreenLocked,
 		CanPostInput:   c.platform.CanPostInput,
-		FocusTarget:    apps.Focuser{Driver: c.platform.Apps, GetFrontApp: c.frontApp.FrontApp}.FocusTarget,
+		FocusTarget:    launcher.FocusTarget,
 	})
 	c.keyboard.RegisterActions(c.engine)
 	pointer.New(c.platform.Pointer).RegisterActions(c.engine)
 
-	launcher := apps.Launcher{Driver: c.platform.Apps}
 	launcher.RegisterActions(c.engine)
 	c.Hub.OnConnect(launcher.Attach)
 

@@ -9,7 +9,8 @@ import (
 	"os"
 	"path/filepath"
 	"strconv"
-	"strings"
+
+	"maccontrolpad/companion/internal/ini"
 )
 
 const defaultPort = 4455
@@ -39,16 +40,9 @@ func readSettings(directory string) (settings, error) {
 }
 
 func readLegacySettings(path string) (settings, error) {
-	content, err := os.ReadFile(path)
+	values, err := ini.ReadSection(path, "OBSWebSocket")
 	if err != nil {
 		return settings{}, err
-	}
-	_, section, _ := strings.Cut(string(content), "[OBSWebSocket]")
-	section, _, _ = strings.Cut(section, "\n[")
-	values := map[string]string{}
-	for line := range strings.Lines(section) {
-		key, value, _ := strings.Cut(strings.TrimRight(line, "\r\n"), "=")
-		values[key] = strings.ReplaceAll(value, `\\`, `\`)
 	}
 	port, err := strconv.Atoi(cmp.Or(values["ServerPort"], strconv.Itoa(defaultPort)))
 	if err != nil {

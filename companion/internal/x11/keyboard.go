@@ -1,0 +1,151 @@
+package x11
+
+import (
+	"errors"
+	"log/slog"
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/jezek/xgb/xproto"
+
+	"maccontrolpad/companion/internal/keyboard"
+)
+
+// spareKeyLifetime is how long after their last use the spare keys are unassigned.
+const spareKeyLifetime = 10 * time.Second
+
+// Keyboard is a keyboard.Driver.
+type Keyboard struct {
+	display *Display
+
+	// mutex keeps restoreTimer's goroutine apart from the callers.
+	mutex        sync.Mutex
+	keymap       *keymap
+	spareKeys    spareKeys
+	restoreTimer *time.Timer
+	// pressedKeycodes lets a key-up release what its key-down pressed, even after a layout change.
+	pressedKeycodes map[keyboard.Key][]xproto.Keycode
+	// holderCounts is needed because "ctrl" and "cmd" are one keycode.
+	holderCounts map[xproto.Keycode]int
+}
+
+// NewKeyboard returns the keyboard of display. RestoreKeymap must be called before display is closed.
+func NewKeyboard(display *Display) *Keyboard {
+	k := &Keyboard{
+		display:         display,
+		spareKeys:       spareKeys{connection: display.connection},
+		pressedKeycodes: map[keyboard.Key][]xproto.Keycode{},
+		holderCounts:    map[xproto.Keycode]int{},
+	}
+	k.restoreTimer = time.AfterFunc(spareKeyLifetime, k.RestoreKeymap)
+	return k
+}
+
+// RestoreKeymap removes the keysyms that were added to the user's keymap.
+func (k *Keyboard) RestoreKeymap() {
+	k.mutex.Lock()
+	defer k.mutex.Unlock()
+	if err := k.spareKeys.restoreKeys(k.holderCounts); err != nil {
+		slog.Warn("keymap not restored", "error", err)
+	}
+}
+
+// ReadLayout implements keyboard.Driver.
+func (k *Keyboard) ReadLayout() (keyboard.Layout, error) {
+	k.mutex.Lock()
+	defer k.mutex.Unlock()
+	if err := k.refreshKeymap(); err != nil {
+		return keyboard.Layout{}, err
+	}
+	return k.keymap.layout, nil
+}
+
+// PostKey implements keyboard.Driver.
+func (k *Keyboard) PostKey(event keyboard.Event) error {
+	k.mutex.Lock()
+	defer k.mutex.Unlock()
+	if !event.IsDown {
+		defer delete(k.pressedKeycodes, event.Key)
+		return k.releaseKeycodes(k.pressedKeycodes[event.Key])
+	}
+	if err := k.refreshKeymap(); err != nil {
+		return err
+	}
+	keycodes, err := k.resolveKey(event.Key)
+	if err != nil {
+		return err
+	}
+	k.pressedKeycodes[event.Key] = keycodes
+	return k.pressKeycodes(keycodes)
+}
+
+func (k *Keyboard) refreshKeymap() error {
+	if isStale := k.display.isKeymapStale.Swap(false); !isStale && k.keymap != nil {
+		return nil
+	}
+	k.keymap = nil
+	state, err := k.display.xkb.readState()
+	if err != nil {
+		return err
+	}
+	keys, err := k.display.xkb.readSymbols()
+	if err != nil {
+		return err
+	}
+	k.keymap = createKeymap(k.spareKeys.claimKeys(keys), state.groupIndex)
+	return nil
+}
+
+func (k *Keyboard) resolveKey(key keyboard.Key) ([]xproto.Keycode, error) {
+	if key.IsCharacter {
+		return k.resolvePosition(keyboard.Position{Code: key.Code})
+	}
+	return k.resolveKeysyms(keysymByName[key.Name])
+}
+
+func (k *Keyboard) resolvePosition(position keyboard.Position) ([]xproto.Keycode, error) {
+	var modifierKeysyms []uint32
+	if position.Modifiers&keyboard.Shift != 0 {
+		modifierKeysyms = append(modifierKeysyms, keysymByName["shift"])
+	}
+	if position.Code&level3Flag != 0 {
+		modifierKeysyms = append(modifierKeysyms, keysymLevel3Shift)
+	}
+	keycodes, err := k.resolveKeysyms(modifierKeysyms...)
+	return append(keycodes, xproto.Keycode(position.Code&^level3Flag)), err
+}
+
+func (k *Keyboard) resolveKeysyms(keysyms ...uint32) (keycodes []xproto.Keycode, err error) {
+	for _, keysym := range keysyms {
+		keycode, isMapped := k.keymap.keycodeByKeysym[keysym]
+		if !isMapped {
+			k.restoreTimer.Reset(spareKeyLifetime)
+			if keycode, err = k.spareKeys.assignKey(keysym, k.holderCounts); err != nil {
+				return nil, err
+			}
+		}
+		keycodes = append(keycodes, keycode)
+	}
+	return keycodes, nil
+}
+
+func (k *Keyboard) pressKeycodes(keycodes []xproto.Keycode) (err error) {
+	for _, keycode := range keycodes {
+		k.holderCounts[keycode]++
+		if k.holderCounts[keycode] == 1 {
+			err = errors.Join(err, k.display.postInput(xproto.KeyPress, byte(keycode), 0, 0))
+		}
+	}
+	return err
+}
+
+func (k *Keyboard) releaseKeycodes(keycodes []xproto.Keycode) (err error) {
+	for _, keycode := range slices.Backward(keycodes) {
+		k.holderCounts[keycode]--
+		if k.holderCounts[keycode] == 0 {
+			err = errors.Join(err, k.display.postInput(xproto.KeyRelease, byte(keycode), 0, 0))
+		}
+	}
+	return err
+}
