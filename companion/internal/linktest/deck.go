@@ -90,6 +90,12 @@ func (d *Deck) RunAction(kind, payload string) Result {
 	return d.Request(fmt.Sprintf(`{"t":"action","action":{"kind":%q,"payload":%s}}`, kind, payload))
 }
 
+// TryAction is RunAction with the JSON fields of a control's input, such as `"delta":2`.
+func (d *Deck) TryAction(kind, payload, input string) Result {
+	d.t.Helper()
+	return d.Request(fmt.Sprintf(`{"t":"action","action":{"kind":%q,"payload":%s},%s}`, kind, payload, input))
+}
+
 // WaitForResult returns the result of the request id.
 func (d *Deck) WaitForResult(id string) Result {
 	d.t.Helper()
