@@ -2,6 +2,7 @@ package appcommand
 
 import (
 	"context"
+	"errors"
 	"log/slog"
 	"slices"
 	"time"
@@ -131,6 +132,9 @@ func listMeetingItems(menuBar accessibility.Element) ([]accessibility.Node, erro
 	menus, err := menu.ListAppMenus(menuBar)
 	if err != nil {
 		return nil, err
+	}
+	if len(menus) == 0 {
+		return nil, errors.New("the menu bar of Zoom has no menus")
 	}
 	if meetingMenu, found := findTitledNode(menus, meetingMenuTitle); found {
 		return menu.ListItems(meetingMenu)

@@ -124,6 +124,13 @@ func TestReadingZoomStateNeverPrompts(t *testing.T) {
 	require.Zero(t, f.driver.PromptCount)
 }
 
+func TestEmptyMenuBarGivesUnknownState(t *testing.T) {
+	f := newZoomFixture("Mute audio")
+	f.menuBar.Children = nil
+
+	require.Empty(t, f.zoom.readValues(t.Context()))
+}
+
 func TestMuteIsUnknownOutsideAMeeting(t *testing.T) {
 	require.Equal(t, state.Values{"zoom.inMeeting": false}, newZoomFixture().zoom.readValues(t.Context()))
 }

@@ -65,7 +65,7 @@ func (c clicker) clickText(ctx context.Context, request payload) error {
 	if err != nil {
 		return err
 	}
-	lines, err := c.recognizeText(ctx)
+	lines, err := ReadScreenText(ctx, c.screen)
 	if err != nil {
 		return err
 	}
@@ -79,13 +79,14 @@ func (c clicker) clickText(ctx context.Context, request payload) error {
 	return c.screen.ClickAt(point)
 }
 
-func (c clicker) recognizeText(ctx context.Context) ([]Line, error) {
+// ReadScreenText recognizes the text on every display, and deletes the captures.
+func ReadScreenText(ctx context.Context, screen Screen) ([]Line, error) {
 	captureDirectory, err := os.MkdirTemp("", "mac-control-pad-capture-")
 	if err != nil {
 		return nil, err
 	}
 	defer os.RemoveAll(captureDirectory)
-	lines, err := c.screen.RecognizeText(ctx, captureDirectory)
+	lines, err := screen.RecognizeText(ctx, captureDirectory)
 	return lines, cmp.Or(ctx.Err(), err)
 }
 

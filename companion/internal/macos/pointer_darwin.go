@@ -1,0 +1,133 @@
+package macos
+
+import (
+	"errors"
+	"sync"
+
+	"maccontrolpad/companion/internal/clicktext"
+	"maccontrolpad/companion/internal/macos/native"
+	"maccontrolpad/companion/internal/pointer"
+)
+
+const (
+	fieldClickCount = 1
+	fieldDeltaX     = 4
+	fieldDeltaY     = 5
+
+	scrollUnitPixel  = 0
+	scrollUnitLine   = 1
+	scrollWheelCount = 2
+)
+
+var (
+	createEmptyEvent = native.DeclareFunction[func(source native.ID) native.ID](native.CoreGraphics, "CGEventCreate")
+	getEventLocation = native.DeclareFunction[func(event native.ID) native.Point](native.CoreGraphics, "CGEventGetLocation")
+	setEventField    = native.DeclareFunction[func(event native.ID, field uint32, value int64)](native.CoreGraphics, "CGEventSetIntegerValueField")
+	createMouseEvent = native.DeclareFunction[func(
+		source native.ID, eventType uint32, position native.Point, button uint32,
+	) native.ID](native.CoreGraphics, "CGEventCreateMouseEvent")
+	// The function without the "2" is variadic, which purego cannot call on arm64.
+	createScrollEvent = native.DeclareFunction[func(
+		source native.ID, unit, wheelCount uint32, vertical, horizontal, third int32,
+	) native.ID](native.CoreGraphics, "CGEventCreateScrollWheelEvent2")
+)
+
+// buttonEvents holds a CGMouseButton and the CGEventType of each of its events.
+type buttonEvents struct {
+	number, down, up, move uint32
+}
+
+const noButton pointer.Button = ""
+
+var eventsByButton = map[pointer.Button]buttonEvents{
+	noButton:            {move: 5},
+	pointer.ButtonLeft:  {number: 0, down: 1, up: 2, move: 6},
+	pointer.ButtonRight: {number: 1, down: 3, up: 4, move: 7},
+}
+
+// Pointer implements pointer.Driver.
+type Pointer struct {
+	mutex sync.Mutex
+	cache positionCache
+}
+
+// MovePointer implements pointer.Driver.
+func (p *Pointer) MovePointer(deltaX, deltaY int, heldButton pointer.Button) error {
+	return p.runOperation(func() error {
+		displays, err := listDisplays()
+		if err != nil {
+			return err
+		}
+		start := p.cache.getPosition(readPointerPosition)
+		end := clampToDisplays(clicktext.Point{X: start.X + float64(deltaX), Y: start.Y + float64(deltaY)}, displays)
+		events := eventsByButton[heldButton]
+		return p.postMouseEvent(events.move, events.number, end, map[uint32]int{fieldDeltaX: deltaX, fieldDeltaY: deltaY})
+	})
+}
+
+// PostButton implements pointer.Driver.
+func (p *Pointer) PostButton(event pointer.ButtonEvent) error {
+	return p.runOperation(func() error { return p.postButtonEvent(event, p.cache.getPosition(readPointerPosition)) })
+}
+
+// ClickAt implements a method of clicktext.Screen.
+func (p *Pointer) ClickAt(point clicktext.Point) error {
+	return p.runOperation(func() error {
+		return errors.Join(
+			p.postMouseEvent(eventsByButton[noButton].move, 0, point, nil),
+			p.postButtonEvent(pointer.ButtonEvent{Button: pointer.ButtonLeft, IsDown: true, ClickCount: 1}, point),
+			p.postButtonEvent(pointer.ButtonEvent{Button: pointer.ButtonLeft, ClickCount: 1}, point),
+		)
+	})
+}
+
+// ScrollLines implements pointer.Driver.
+func (p *Pointer) ScrollLines(deltaX, deltaY int) error {
+	return p.postScrollEvent(scrollUnitLine, deltaX, deltaY)
+}
+
+// ScrollPoints implements pointer.Driver.
+func (p *Pointer) ScrollPoints(deltaX, deltaY int) error {
+	return p.postScrollEvent(scrollUnitPixel, deltaX, deltaY)
+}
+
+// postScrollEvent negates the deltas, because a positive wheel value scrolls up or left.
+func (p *Pointer) postScrollEvent(unit uint32, deltaX, deltaY int) error {
+	return p.runOperation(func() error {
+		event := createScrollEvent(getEventSource(), unit, scrollWheelCount, int32(-deltaY), int32(-deltaX), 0)
+		return postEvent(event, heldModifierFlags.Load())
+	})
+}
+
+func (p *Pointer) runOperation(operation func() error) error {
+	if err := accessibilityGate.requirePermission(); err != nil {
+		return err
+	}
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	return native.RunInPool(operation)
+}
+
+func (p *Pointer) postButtonEvent(event pointer.ButtonEvent, position clicktext.Point) error {
+	events := eventsByButton[event.Button]
+	eventType := events.up
+	if event.IsDown {
+		eventType = events.down
+	}
+	return p.postMouseEvent(eventType, events.number, position, map[uint32]int{fieldClickCount: event.ClickCount})
+}
+
+func (p *Pointer) postMouseEvent(eventType, buttonNumber uint32, position clicktext.Point, fields map[uint32]int) error {
+	event := createMouseEvent(getEventSource(), eventType, native.Point(position), buttonNumber)
+	if event != 0 {
+		for field, value := range fields {
+			setEventField(event, field, int64(value))
+		}
+		p.cache.storePosition(position)
+	}
+	return postEvent(event, heldModifierFlags.Load())
+}
+
+func readPointerPosition() clicktext.Point {
+	return clicktext.Point(getEventLocation(native.Autorelease(createEmptyEvent(0))))
+}
