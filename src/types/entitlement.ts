@@ -7,6 +7,13 @@ export const SlotSchema = v.object({
   lastSeen: TimestampSchema,
 });
 
+/** The server's final answers to a receipt. After any other failure, the receipt is sent again. */
+export const ReceiptRefusalSchema = v.picklist([
+  'receiptInvalid',
+  'purchaseRefunded',
+  'purchaseBound',
+]);
+
 const NullableTextSchema = v.nullish(v.string(), null);
 const NullableTimestampSchema = v.nullish(TimestampSchema, null);
 
@@ -31,6 +38,8 @@ export const EntitlementSchema = v.object({
   slots: v.optional(v.array(SlotSchema), []),
   /** The receipt of a payment that the server has neither accepted nor refused. */
   unverifiedReceipt: NullableTextSchema,
+  /** Stored, because the answer can arrive while the Account screen is closed. */
+  receiptRefusal: v.nullish(ReceiptRefusalSchema, null),
   /** When the store reported that a purchase awaits approval or payment. */
   purchasePendingSince: NullableTimestampSchema,
 });
@@ -45,4 +54,5 @@ export const AdStateSchema = v.object({
 export type Slot = v.InferOutput<typeof SlotSchema>;
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
 export type Refusal = NonNullable<Entitlement['refusal']>;
+export type ReceiptRefusal = v.InferOutput<typeof ReceiptRefusalSchema>;
 export type AdState = v.InferOutput<typeof AdStateSchema>;

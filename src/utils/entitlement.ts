@@ -23,19 +23,14 @@ export function calculateTrialDaysLeft(
   return clamp(TRIAL_DAY_COUNT - elapsedDays, 0, TRIAL_DAY_COUNT);
 }
 
-/** Returns when Pro ends unless the server grants it again, or null if it never was granted. */
-export function calculateProExpiry({
-  pro,
-  lastVerified,
-}: Entitlement): number | null {
-  return pro && lastVerified !== null
-    ? Date.parse(lastVerified) + OFFLINE_GRACE_PERIOD_MS
-    : null;
+/** Returns when Pro ends, in epoch milliseconds, unless the server grants it again. */
+export function calculateProExpiry(lastVerified: string): number {
+  return Date.parse(lastVerified) + OFFLINE_GRACE_PERIOD_MS;
 }
 
 export function calculatePlan(entitlement: Entitlement, now: number): Plan {
-  const proExpiry = calculateProExpiry(entitlement);
-  if (proExpiry !== null && now < proExpiry) {
+  const { pro, lastVerified } = entitlement;
+  if (pro && lastVerified !== null && now < calculateProExpiry(lastVerified)) {
     return 'pro';
   }
   return calculateTrialDaysLeft(entitlement, now) > 0 ? 'trial' : 'free';

@@ -1,18 +1,20 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { SECOND_MS } from '../../constants/time';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { FullscreenCreative } from '../../services/commerce';
 import { recordFullscreenImpression } from '../../store/account/adStateSlice';
-import { loadFullscreenAd } from '../../store/account/loadFullscreenAd';
+import { canShowFullscreenAd } from '../../store/account/canShowFullscreenAd';
 import {
   selectIsConnected,
   selectIsStreamOrCallActive,
 } from '../../store/connection/selectors';
 import { useAdProvider } from './useAdProvider';
 
-const POLL_INTERVAL_MS = 20 * SECOND_MS;
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
+/** How soon a provider that had no ad is asked again. */
+const MIN_LOAD_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Returns the ad to show now, if any, and a function that closes it. */
 export function useFullscreenCreative(): [
@@ -34,16 +36,23 @@ export function useFullscreenCreative(): [
       return;
     }
     let isCancelled = false;
-    const timer = setInterval(async () => {
-      const loadedCreative = await dispatch(loadFullscreenAd(provider));
-      if (loadedCreative && !isCancelled) {
+    const offerAd = async () => {
+      if (!dispatch(canShowFullscreenAd())) {
+        timer = setTimeout(offerAd, POLL_INTERVAL_MS);
+        return;
+      }
+      timer = setTimeout(offerAd, MIN_LOAD_INTERVAL_MS);
+      const loadedCreative = await provider.loadFullscreen().catch(() => null);
+      // The user can touch the deck while the ad loads.
+      if (loadedCreative && !isCancelled && dispatch(canShowFullscreenAd())) {
         dispatch(recordFullscreenImpression(Date.now()));
         setCreative(loadedCreative);
       }
-    }, POLL_INTERVAL_MS);
+    };
+    let timer = setTimeout(offerAd, POLL_INTERVAL_MS);
     return () => {
       isCancelled = true;
-      clearInterval(timer);
+      clearTimeout(timer);
       closeAd();
     };
   }, [closeAd, dispatch, isComputerIdle, isFocused, provider]);

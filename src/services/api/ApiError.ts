@@ -38,3 +38,8 @@ export function parseErrorBody(body: unknown): ApiError | null {
   const { code, message, ...details } = parsed.output;
   return new ApiError(code, message, details);
 }
+
+/** Returns null for an error that is not an ApiError. */
+export function getApiErrorCode(error: unknown): ApiErrorCode | null {
+  return error instanceof ApiError ? error.code : null;
+}

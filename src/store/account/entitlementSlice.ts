@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { PENDING_PURCHASE_TIMEOUT_MS } from '../../constants/entitlement';
 import {
   EntitlementSchema,
+  type ReceiptRefusal,
   type Refusal,
   type Slot,
 } from '../../types/entitlement';
@@ -18,6 +19,7 @@ const SIGNED_OUT_FIELDS = {
   lastVerified: null,
   lastChecked: null,
   refusal: null,
+  receiptRefusal: null,
   slots: [],
 };
 
@@ -76,19 +78,32 @@ export const entitlementSlice = createSlice({
     },
     saveReceipt(entitlement, { payload }: PayloadAction<string>) {
       entitlement.unverifiedReceipt = payload;
+      entitlement.receiptRefusal = null;
       entitlement.purchasePendingSince = null;
     },
-    discardReceipt(entitlement) {
+    recordReceiptAcceptance(entitlement) {
       entitlement.unverifiedReceipt = null;
+    },
+    recordReceiptRefusal(
+      entitlement,
+      { payload }: PayloadAction<ReceiptRefusal>,
+    ) {
+      entitlement.unverifiedReceipt = null;
+      entitlement.receiptRefusal = payload;
+    },
+    dismissReceiptRefusal(entitlement) {
+      entitlement.receiptRefusal = null;
     },
   },
 });
 
 export const {
-  discardReceipt,
+  dismissReceiptRefusal,
   recordClockReading,
   recordGrant,
   recordPendingPurchase,
+  recordReceiptAcceptance,
+  recordReceiptRefusal,
   recordRefusal,
   recordSignIn,
   recordSignOut,
