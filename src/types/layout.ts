@@ -67,6 +67,8 @@ const LayoutFieldsSchema = v.object({
   icon: v.optional(v.string()),
   tint: v.optional(v.picklist(TINTS)),
   appBundleIds: v.array(v.string()),
+  // The names of assigned apps, by bundle id, so that they can be shown while offline.
+  appNames: v.optional(v.record(v.string(), v.string())),
   rows: createIntegerSchema(1, MAX_ROW_COUNT),
   cols: createIntegerSchema(1, MAX_COLUMN_COUNT),
   controls: v.pipe(

@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { FALLBACK_LAYOUT_ID } from '../../constants/defaults';
 import type { Layout } from '../../types/layout';
+import { findCompetingLayouts } from '../../utils/layoutApps';
+import { createSearchIndex } from '../../utils/layoutSearch';
 import {
   findLayoutForApp,
   isFallbackLayout,
@@ -53,4 +55,16 @@ export const selectFallbackLayout = createSelector(
     }
     return layout;
   },
+);
+
+export const selectSearchIndex = createSelector(
+  [selectUserLayouts, selectBuiltInLayouts],
+  createSearchIndex,
+);
+
+/** Returns the user layout that has taken over an app of the built-in `layout`, if any. */
+export const selectReplacingLayout = createSelector(
+  [selectUserLayouts, (_state: RootState, layout: Layout) => layout],
+  (userLayouts, layout): Layout | undefined =>
+    layout.builtIn ? findCompetingLayouts(layout, userLayouts)[0] : undefined,
 );

@@ -1,0 +1,95 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useToast } from '../../hooks/useToast';
+import { showLayoutInPane } from '../../store/deck/slice';
+import {
+  commitLayout,
+  discardLayout,
+  reinstateBuiltInLayout,
+  type UndoChange,
+} from '../../store/layouts/thunks';
+import type { PaneIndex } from '../../types/deck';
+import type { Layout } from '../../types/layout';
+import type { ScreenProps } from '../../types/navigation';
+import type { ComputerApp } from '../../types/query';
+import { assignApp } from '../../utils/layoutApps';
+import { createEmptyLayout, duplicateLayout } from '../../utils/layoutDrafts';
+import { isLayoutForApp } from '../../utils/layoutSelection';
+
+export interface LibraryCommands {
+  createLayout(): void;
+  showLayout(layout: Layout, paneIndex: PaneIndex): void;
+  editLayout(layout: Layout): void;
+  editDuplicate(layout: Layout): void;
+  assignLayout(layout: Layout, app: ComputerApp): void;
+  reinstateLayout(layout: Layout): void;
+  deleteLayout(layout: Layout): void;
+}
+
+export function useLibraryCommands(
+  navigation: ScreenProps<'Library'>['navigation'],
+): LibraryCommands {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+
+  return useMemo(() => {
+    const offerUndo = (message: string, undoChange: UndoChange) =>
+      showToast({
+        message,
+        action: { label: t('common.undo'), onPress: undoChange },
+      });
+    const reinstateLayout = (layout: Layout) =>
+      offerUndo(
+        t('layouts.reinstated', { name: layout.name }),
+        dispatch(reinstateBuiltInLayout(layout)),
+      );
+
+    return {
+      createLayout: () =>
+        navigation.navigate('LayoutEditor', {
+          draft: createEmptyLayout(t('layouts.create')),
+        }),
+      showLayout({ id }, paneIndex) {
+        dispatch(showLayoutInPane({ layoutId: id, paneIndex }));
+        navigation.popTo('Deck');
+      },
+      editLayout: ({ id }) =>
+        navigation.navigate('LayoutEditor', { layoutId: id }),
+      editDuplicate: layout =>
+        navigation.navigate('LayoutEditor', {
+          draft: duplicateLayout(
+            layout,
+            t('common.copyName', { name: layout.name }),
+          ),
+        }),
+      assignLayout(layout, app) {
+        if (layout.builtIn && isLayoutForApp(layout, app.bundleId)) {
+          reinstateLayout(layout);
+          return;
+        }
+        // A built-in layout cannot change, so the app gets a copy and the original keeps its own apps.
+        const owner = layout.builtIn
+          ? {
+              ...duplicateLayout(
+                layout,
+                t('common.copyName', { name: layout.name }),
+              ),
+              appBundleIds: [],
+            }
+          : layout;
+        offerUndo(
+          t('layouts.assigned', { app: app.name, name: owner.name }),
+          dispatch(commitLayout(assignApp(owner, app))),
+        );
+      },
+      reinstateLayout,
+      deleteLayout: layout =>
+        offerUndo(
+          t('common.deleted', { name: layout.name }),
+          dispatch(discardLayout(layout)),
+        ),
+    };
+  }, [t, dispatch, showToast, navigation]);
+}

@@ -1,0 +1,45 @@
+import { MAX_LABEL_LENGTH } from '../constants/limits';
+import type { Action, ActionSuggestion } from '../types/action';
+import type { Control } from '../types/layout';
+import type { ActionUsage } from './actionUsage';
+import { NO_RANGE } from './rangeForm';
+
+/** Returns null for a widget, which has no action. */
+export function getActionUsage({
+  type,
+  behavior,
+}: Control): ActionUsage | null {
+  if (type === 'widget') {
+    return null;
+  }
+  return type === 'key' && behavior === 'hold' ? 'holdKey' : type;
+}
+
+/**
+ * Gives `control` a new action with its suggested range. The label and icon follow the suggestion
+ * too, unless the user has changed them from `previousSuggestion`, that of the replaced action.
+ */
+export function applyAction(
+  control: Control,
+  action: Action,
+  suggestion: ActionSuggestion,
+  previousSuggestion?: ActionSuggestion,
+): Control {
+  if (JSON.stringify(action) === JSON.stringify(control.action)) {
+    return control;
+  }
+  const hasCustomLabel =
+    control.label.trim() !== '' && control.label !== previousSuggestion?.label;
+  const hasCustomIcon =
+    control.icon !== undefined && control.icon !== previousSuggestion?.icon;
+  return {
+    ...control,
+    ...NO_RANGE,
+    ...suggestion.range,
+    action,
+    label: hasCustomLabel
+      ? control.label
+      : suggestion.label.slice(0, MAX_LABEL_LENGTH),
+    icon: hasCustomIcon ? control.icon : suggestion.icon,
+  };
+}

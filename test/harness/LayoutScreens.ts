@@ -1,0 +1,81 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { i18n } from '../../src/i18n';
+import { openFromToolbar } from './deck';
+import { getCenter, Touchscreen } from './touch';
+
+/** The layout library and the layout editor, in the language of `t`. */
+export class LayoutScreens {
+  constructor(
+    private readonly page: Page,
+    private readonly t: TFunction = i18n.getFixedT('en'),
+  ) {}
+
+  getButton(name: string) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getField(name: string) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  /** Returns a card of the library or a control of the canvas. Both are labelled "<name>, <details>". */
+  getItem(name: string) {
+    return this.page.getByRole('button', { name: new RegExp(`^${name}[,،] `) });
+  }
+
+  /** `row` and `column` count from 1, as the app announces them. */
+  getFreeCell(row: number, column: number) {
+    return this.getButton(this.t('layoutEditor.canvas.addAt', { row, column }));
+  }
+
+  openLibrary() {
+    return openFromToolbar(this.page, this.t('deck.toolbar.layouts'));
+  }
+
+  searchLibrary(query: string) {
+    return this.getField(this.t('layouts.search')).fill(query);
+  }
+
+  async openPreview(layoutName: string) {
+    await this.openLibrary();
+    await this.searchLibrary(layoutName);
+    await this.getItem(layoutName).click();
+  }
+
+  /** Opens the editor on the layout that the deck shows. */
+  openEditor() {
+    return this.getButton(this.t('deck.edit')).click();
+  }
+
+  /** Presses a button that closes every sheet, and waits until they are gone. */
+  async closeSheetWith(buttonName: string) {
+    await this.page
+      .getByRole('dialog')
+      .locator(this.getButton(buttonName))
+      .click();
+    await this.waitUntilSheetsClose();
+  }
+
+  waitUntilSheetsClose() {
+    return expect(this.page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  /** The first tap selects the control, and the second opens its inspector. */
+  async inspectControl(name: string) {
+    await this.getItem(name).click();
+    await this.getItem(name).click();
+  }
+
+  /** Drags from the center of `source` to the center of `target`, and returns the finger, still down. */
+  async startDrag(source: Locator, target: Locator) {
+    const [from, to] = [await getCenter(source), await getCenter(target)];
+    const finger = await (await Touchscreen.open(this.page)).press(from);
+    await finger.moveBy({ x: to.x - from.x, y: to.y - from.y }, 20);
+    return finger;
+  }
+
+  async dragTo(source: Locator, target: Locator) {
+    await (await this.startDrag(source, target)).lift();
+  }
+}
