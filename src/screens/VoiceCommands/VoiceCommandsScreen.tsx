@@ -1,5 +1,117 @@
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import SearchField from '../../components/SearchField';
+import { SPACING } from '../../constants/design';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { selectVoiceCommands } from '../../store/voice/selectors';
+import { createId } from '../../utils/id';
+import { filterByQuery } from '../../utils/text';
+import CommandEditor from './CommandEditor';
+import CommandListHeader from './CommandListHeader';
+import CommandRow from './CommandRow';
+import type { CommandDraft } from './validateDraft';
+import VoiceGuide from './VoiceGuide';
 
-const VoiceCommandsScreen = () => <Screen title="VoiceCommands" />;
+const VoiceCommandsScreen = () => {
+  const { t } = useTranslation();
+  const { isTablet, isLandscape } = useWindowLayout();
+  const commands = useAppSelector(selectVoiceCommands);
+  const [query, setQuery] = useState('');
+  const [edit, setEdit] = useState<{ key: string; original: CommandDraft }>();
+  const hasTwoPanes = isTablet || isLandscape;
+
+  const startEdit = useCallback(
+    (original: CommandDraft) => setEdit({ key: createId(), original }),
+    [],
+  );
+  const handleCreate = () => {
+    setQuery('');
+    startEdit({ id: createId(), phrase: '' });
+  };
+
+  return (
+    <Screen
+      title={t('voice.title')}
+      bottomBar={
+        <View style={styles.bar}>
+          <SearchField
+            placeholder={t('voice.list.search')}
+            value={query}
+            style={styles.fill}
+            onChange={setQuery}
+          />
+          <IconButton
+            icon={Plus}
+            label={t('voice.list.create')}
+            variant="filled"
+            onPress={handleCreate}
+          />
+        </View>
+      }
+    >
+      <View style={styles.panes}>
+        <FlatList
+          data={filterByQuery(commands, query, ({ phrase }) => phrase)}
+          renderItem={({ item }) => (
+            <CommandRow command={item} onPress={startEdit} />
+          )}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={CommandListHeader}
+          ListEmptyComponent={
+            commands.length > 0 ? (
+              <EmptyState
+                icon={SearchX}
+                title={t('voice.list.noMatchTitle')}
+                message={t('voice.list.noMatchMessage')}
+              />
+            ) : (
+              <EmptyState
+                icon={MessageSquareQuote}
+                tone="accent"
+                title={t('voice.list.emptyTitle')}
+                message={t('voice.list.emptyMessage')}
+              />
+            )
+          }
+          ListFooterComponent={hasTwoPanes ? null : VoiceGuide}
+          ListFooterComponentStyle={styles.footer}
+        />
+        {hasTwoPanes && (
+          <ScrollContent
+            style={styles.fill}
+            contentContainerStyle={styles.guide}
+          >
+            <VoiceGuide />
+          </ScrollContent>
+        )}
+      </View>
+      {edit && <CommandEditor key={edit.key} original={edit.original} />}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: { flexDirection: 'row', gap: SPACING.gap },
+  panes: { flex: 1, flexDirection: 'row' },
+  list: {
+    gap: SPACING.small,
+    padding: SPACING.gutter,
+    paddingTop: SPACING.tight,
+  },
+  footer: { gap: SPACING.section, marginTop: SPACING.card },
+  guide: { paddingStart: SPACING.tight },
+});
 
 export default VoiceCommandsScreen;

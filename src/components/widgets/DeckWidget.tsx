@@ -1,0 +1,66 @@
+import { memo, type ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/design';
+import { useTokens } from '../../hooks/useTokens';
+import type { Size } from '../../types/common';
+import type { DeckWidgetKind } from '../../types/layout';
+import DeckClock from './DeckClock';
+import DeckPrayer from './DeckPrayer';
+import DeckStats from './DeckStats';
+import type { WidgetColors } from './widgetColors';
+import { WidgetScaleContext } from './WidgetText';
+
+interface DeckWidgetProps extends Size {
+  kind: DeckWidgetKind;
+}
+
+/** The size is that of the content area, before scaling. */
+export interface DeckWidgetContentProps extends Size {
+  colors: WidgetColors;
+}
+
+const CONTENTS: Record<
+  DeckWidgetKind,
+  ComponentType<DeckWidgetContentProps>
+> = {
+  clock: DeckClock,
+  stats: DeckStats,
+  prayer: DeckPrayer,
+};
+
+/** The content of a smaller control is scaled down from this size. */
+const MIN_SIZE: Size = { width: 96, height: 78 };
+
+/** The content of a `widget` control. It shows more as the control grows. */
+const DeckWidget = memo(({ kind, width, height }: DeckWidgetProps) => {
+  const colors = useTokens().deck.panel;
+  const scale = Math.min(width / MIN_SIZE.width, height / MIN_SIZE.height, 1);
+  const Content = CONTENTS[kind];
+  return (
+    <View
+      style={[
+        styles.widget,
+        {
+          width,
+          height,
+          padding: SPACING.gap * scale,
+          gap: SPACING.small * scale,
+        },
+      ]}
+    >
+      <WidgetScaleContext value={scale}>
+        <Content
+          width={width / scale - 2 * SPACING.gap}
+          height={height / scale - 2 * SPACING.gap}
+          colors={colors}
+        />
+      </WidgetScaleContext>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  widget: { justifyContent: 'center' },
+});
+
+export default DeckWidget;

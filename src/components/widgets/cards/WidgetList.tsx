@@ -1,0 +1,78 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { WIDGET_APPEARANCE } from '../widgetAppearance';
+import WidgetText, { WidgetScaleContext } from '../WidgetText';
+import { SPACING } from '../../../constants/design';
+import { getContentSize, type WidgetProps } from './WidgetCard';
+import WidgetMessage, { type WidgetStatus } from './WidgetMessage';
+
+interface WidgetListProps extends WidgetProps {
+  items: { label: string; value: string }[];
+  emptyStatus: WidgetStatus;
+  /** Keeps each value beside its label even in a narrow card. */
+  hasShortLabels?: boolean;
+}
+
+const MIN_ROW_HEIGHT = 23;
+const MIN_STACKED_ROW_HEIGHT = 36;
+const MIN_INLINE_WIDTH = 200;
+
+/** Shows as many of `items` as fit the card. */
+const WidgetList = ({
+  cell,
+  items,
+  emptyStatus,
+  hasShortLabels,
+}: WidgetListProps) => {
+  const scale = useContext(WidgetScaleContext);
+  if (items.length === 0) {
+    return <WidgetMessage cell={cell} {...emptyStatus} />;
+  }
+  const { width, height } = getContentSize(cell);
+  const isInline = hasShortLabels || width >= MIN_INLINE_WIDTH;
+  const rowCount = Math.floor(
+    height / (isInline ? MIN_ROW_HEIGHT : MIN_STACKED_ROW_HEIGHT),
+  );
+  return (
+    <View>
+      {items.slice(0, rowCount).map(({ label, value }, index) => (
+        <View
+          key={index}
+          accessible
+          style={[
+            isInline ? styles.inline : styles.stacked,
+            { height: (height / rowCount) * scale },
+          ]}
+        >
+          <WidgetText
+            size={isInline ? 14 : 13}
+            style={!hasShortLabels && styles.shrinkable}
+          >
+            {label}
+          </WidgetText>
+          <WidgetText
+            variant="label"
+            tone={isInline ? 'neutral' : WIDGET_APPEARANCE[cell.kind].tone}
+            size={isInline ? 13.5 : 11}
+            style={hasShortLabels && styles.shrinkable}
+          >
+            {value}
+          </WidgetText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  inline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.small,
+  },
+  stacked: { alignItems: 'flex-start', justifyContent: 'center' },
+  shrinkable: { flexShrink: 1 },
+});
+
+export default WidgetList;

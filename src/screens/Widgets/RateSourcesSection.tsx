@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
+import LoadingState from '../../components/LoadingState';
+import Notice from '../../components/Notice';
+import Section from '../../components/Section';
+import Sheet from '../../components/Sheet';
+import { useToast } from '../../hooks/useToast';
+import { describeFailure } from '../../i18n/describeFailure';
+import RateSourceForm, { describeSourceFailure } from './RateSourceForm';
+import { useRateSources } from './useRateSources';
+
+const MAX_SOURCE_COUNT = 4;
+
+/** Returns the host alone, because the rest of a URL can hold an API key. */
+function getHost(url: string): string {
+  return url.replace(/^\w+:\/\/([^/?#]*@)?|[/?#].*$/g, '');
+}
+
+const RateSourcesSection = () => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { result, changeSource } = useRateSources();
+  const [isFormOpen, setIsFormOpen] = useState(false);
+
+  const addSource = async (url: string) => {
+    const added = await changeSource('addRateSource', url);
+    if (added.ok) {
+      setIsFormOpen(false);
+    }
+    return added;
+  };
+
+  const restoreSource = async (url: string) => {
+    const added = await addSource(url);
+    showToast(added.ok ? null : { message: describeSourceFailure(t, added) });
+  };
+
+  const removeSource = async (url: string) => {
+    const removed = await changeSource('removeRateSource', url);
+    showToast(
+      removed.ok
+        ? {
+            message: t('common.deleted', { name: getHost(url) }),
+            action: {
+              label: t('common.undo'),
+              onPress: () => restoreSource(url),
+            },
+          }
+        : { message: describeFailure(t, removed) },
+    );
+  };
+
+  return (
+    <Section label={t('widgets.sources.title')}>
+      {result === null && <LoadingState />}
+      {result?.ok === false && <Notice message={describeFailure(t, result)} />}
+      {result?.ok &&
+        result.data.map(url => (
+          <ListRow
+            key={url}
+            icon={Globe}
+            title={getHost(url)}
+            trailing={
+              <IconButton
+                icon={Trash}
+                tone="secondary"
+                label={t('widgets.sources.remove', { name: getHost(url) })}
+                onPress={() => removeSource(url)}
+              />
+            }
+          />
+        ))}
+      {result?.ok && result.data.length < MAX_SOURCE_COUNT && (
+        <Button
+          variant="outlined"
+          icon={Plus}
+          label={t('widgets.sources.add')}
+          onPress={() => setIsFormOpen(true)}
+        />
+      )}
+      <ListRow
+        icon={ShieldCheck}
+        tone="green"
+        title={t('widgets.sources.privacyTitle')}
+        subtitle={t('widgets.sources.privacy')}
+      />
+      <Sheet
+        isOpen={isFormOpen}
+        title={t('widgets.sources.add')}
+        onClose={() => setIsFormOpen(false)}
+      >
+        <RateSourceForm onSubmit={addSource} />
+      </Sheet>
+    </Section>
+  );
+};
+
+export default RateSourcesSection;

@@ -1,0 +1,85 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Control } from '../../types/layout';
+import type { SpokenCommand } from '../../types/voiceCommand';
+import { resolveSceneName } from '../../utils/scenes';
+import { createPhraseIndex } from '../../utils/voice/phraseIndex';
+import type { Vocabulary } from '../../utils/voice/vocabulary';
+import { selectScenes } from '../connection/selectors';
+import { selectFocusedPane, selectVisibleLayouts } from '../deck/selectors';
+import type { RootState } from '../types';
+
+export const selectVoiceSession = (state: RootState) =>
+  state.voiceInput.session;
+export const selectMicrophonePermission = (state: RootState) =>
+  state.voiceInput.permission;
+export const selectAllowsOnlineRecognition = (state: RootState) =>
+  state.voiceSettings.allowsOnlineRecognition;
+
+export const selectVoiceCommands = createSelector(
+  [(state: RootState) => state.voiceCommands],
+  voiceCommands =>
+    Object.values(voiceCommands).sort((first, second) =>
+      first.phrase.localeCompare(second.phrase),
+    ),
+);
+
+/** A key that selects a scene by its index shows that scene's name. */
+function getVisibleLabel({ label, action }: Control, scenes: string[]): string {
+  return action && 'sceneIndex' in action.payload
+    ? resolveSceneName(action, scenes) ?? label
+    : label;
+}
+
+/** The keys of the focused pane come first, so they have priority when both panes have a label. */
+export const selectKeyCommands = createSelector(
+  [selectFocusedPane, selectVisibleLayouts, selectScenes],
+  (focusedPane, layouts, scenes): SpokenCommand[] =>
+    [...new Set([focusedPane.layout, ...layouts])]
+      .flatMap(layout => layout.controls)
+      .filter(({ type }) => type === 'key' || type === 'sceneKey')
+      .map(control => ({
+        kind: 'control',
+        name: getVisibleLabel(control, scenes),
+        control,
+      })),
+);
+
+export const selectMacroCommands = createSelector(
+  [(state: RootState) => state.macros],
+  (macros): SpokenCommand[] =>
+    Object.values(macros).map(({ id, name }) => ({
+      kind: 'action',
+      name,
+      action: { kind: 'macro', payload: { macroId: id } },
+    })),
+);
+
+const selectPhraseCommands = createSelector(
+  [(state: RootState) => state.voiceCommands],
+  (voiceCommands): SpokenCommand[] =>
+    Object.values(voiceCommands).map(({ phrase, action }) => ({
+      kind: 'action',
+      name: phrase,
+      action,
+    })),
+);
+
+function createIndexSelector(
+  selectCommands: (state: RootState) => SpokenCommand[],
+) {
+  return createSelector(
+    [selectCommands, (_state: RootState, vocabulary: Vocabulary) => vocabulary],
+    (commands, vocabulary) =>
+      createPhraseIndex(commands, command => command.name, vocabulary),
+  );
+}
+
+/** In order of priority. The parts are memoized separately, so a layout change reindexes only the keys. */
+export const selectCommandIndex = createSelector(
+  [
+    createIndexSelector(selectPhraseCommands),
+    createIndexSelector(selectKeyCommands),
+    createIndexSelector(selectMacroCommands),
+  ],
+  (phrases, keys, macros) => [...phrases, ...keys, ...macros],
+);
