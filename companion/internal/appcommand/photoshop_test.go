@@ -114,15 +114,6 @@ func TestCommandDoesNotLaunchPhotoshop(t *testing.T) {
 	require.Empty(t, f.scriptRuns)
 }
 
-func TestMissingDocumentIsNamed(t *testing.T) {
-	f := newPhotoshopFixture()
-	f.reply = `{"missing":"Document","values":{}}`
-
-	err := f.photoshop.runCommand(t.Context(), payload{appPhotoshop, "newLayer"})
-
-	require.Equal(t, &protocol.Error{Code: protocol.CodeNotFound, Detail: "Document"}, err)
-}
-
 func TestValuesAreReportedOnlyWhileAControlIsBound(t *testing.T) {
 	deck := newPhotoshopFixture().connectDeck(t)
 

@@ -13,9 +13,11 @@ import (
 // AXError values.
 const (
 	axSuccess              = 0
+	axFailure              = -25200
 	axInvalidElement       = -25202
 	axCannotComplete       = -25204
 	axAttributeUnsupported = -25205
+	axNotImplemented       = -25208
 	axAPIDisabled          = -25211
 	axNoValue              = -25212
 )
@@ -155,10 +157,11 @@ func readAttribute(reference native.ID, name string) (native.ID, error) {
 	return native.Autorelease(value), nil
 }
 
-// convertReadStatus returns nil for a missing value, and for an element that has disappeared.
+// convertReadStatus returns nil for a failure that concerns one element, such as a custom view in a
+// menu, so that the other elements can still be read.
 func convertReadStatus(status int32, name string) error {
 	switch status {
-	case axNoValue, axAttributeUnsupported, axInvalidElement:
+	case axNoValue, axAttributeUnsupported, axInvalidElement, axFailure, axNotImplemented:
 		return nil
 	case axAPIDisabled:
 		return protocol.NewPermissionError(protocol.PermissionAccessibility)
