@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import AppProviders from './AppProviders';
+import PluginPermissionSheet from './components/plugins/PluginPermissionSheet';
 import UnreadableDataSheet from './components/UnreadableDataSheet';
 import RootNavigator from './navigation/RootNavigator';
 import StartupFailureScreen from './screens/StartupFailure/StartupFailureScreen';
@@ -39,6 +40,7 @@ const App = ({ services }: AppProps) => {
     store && (
       <AppProviders runtime={runtime} store={store}>
         <RootNavigator />
+        <PluginPermissionSheet />
         <UnreadableDataSheet />
       </AppProviders>
     )

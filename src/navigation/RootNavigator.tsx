@@ -35,6 +35,11 @@ const SCREENSAVER_OPTIONS: NativeStackNavigationOptions = {
   autoHideHomeIndicator: true,
 };
 
+/** On iOS, a horizontal drag inside these screens would also swipe back. */
+const DRAG_SURFACE_OPTIONS: NativeStackNavigationOptions = {
+  gestureEnabled: false,
+};
+
 const RootNavigator = () => {
   const isPaired = useAppSelector(state => selectComputers(state).length > 0);
   return (
@@ -50,11 +55,19 @@ const RootNavigator = () => {
         options={SCREENSAVER_OPTIONS}
       />
       <Stack.Screen name="Library" component={LibraryScreen} />
-      <Stack.Screen name="LayoutEditor" component={LayoutEditorScreen} />
+      <Stack.Screen
+        name="LayoutEditor"
+        component={LayoutEditorScreen}
+        options={DRAG_SURFACE_OPTIONS}
+      />
       <Stack.Screen name="Macros" component={MacrosScreen} />
       <Stack.Screen name="MacroEditor" component={MacroEditorScreen} />
       <Stack.Screen name="Themes" component={ThemesScreen} />
-      <Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
+      <Stack.Screen
+        name="ThemeEditor"
+        component={ThemeEditorScreen}
+        options={DRAG_SURFACE_OPTIONS}
+      />
       <Stack.Screen name="Backup" component={BackupScreen} />
       <Stack.Screen name="VoiceCommands" component={VoiceCommandsScreen} />
       <Stack.Screen name="Widgets" component={WidgetsScreen} />

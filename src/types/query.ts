@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { PluginSchema } from './plugin';
 
 export interface MenuItem {
   title: string;
@@ -21,6 +22,8 @@ export const QUERY_SCHEMAS = {
   scenes: v.array(v.string()),
   audioInputs: v.array(v.object({ input: v.string(), name: v.string() })),
   automations: v.array(v.object({ id: v.string(), name: v.string() })),
+  pluginExamples: v.array(PluginSchema),
+  pluginFiles: v.array(v.string()),
 };
 
 export type ComputerApp = v.InferOutput<typeof AppSchema>;

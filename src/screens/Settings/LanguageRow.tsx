@@ -1,12 +1,6 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
-import Icon from '../../components/Icon';
-import ListRow from '../../components/ListRow';
-import Sheet from '../../components/Sheet';
-import { SPACING } from '../../constants/design';
+import SelectRow from '../../components/SelectRow';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectSettings } from '../../store/settings/selectors';
@@ -25,51 +19,19 @@ const LanguageRow = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const selectedLanguage = useAppSelector(selectSettings).language;
-  const [isOpen, setIsOpen] = useState(false);
-  const getName = (language: Language | null) =>
-    language ? LANGUAGE_NAMES[language] : t('settings.language.device');
-
-  const handleSelect = (language: Language | null) => {
-    setIsOpen(false);
-    dispatch(updateSettings({ language }));
-  };
-
   return (
-    <>
-      <ListRow
-        icon={Languages}
-        tone="blue"
-        title={t('settings.language.title')}
-        subtitle={getName(selectedLanguage)}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isOpen={isOpen}
-        title={t('settings.language.title')}
-        onClose={() => setIsOpen(false)}
-      >
-        <View style={styles.list}>
-          {[null, ...LANGUAGES].map(language => (
-            <ListRow
-              key={language ?? 'device'}
-              title={getName(language)}
-              isSelected={language === selectedLanguage}
-              trailing={
-                language === selectedLanguage ? (
-                  <Icon icon={Check} tone="accent" />
-                ) : null
-              }
-              onPress={() => handleSelect(language)}
-            />
-          ))}
-        </View>
-      </Sheet>
-    </>
+    <SelectRow<Language | null>
+      icon={Languages}
+      tone="blue"
+      title={t('settings.language.title')}
+      options={[
+        { value: null, label: t('settings.language.device') },
+        ...LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] })),
+      ]}
+      value={selectedLanguage}
+      onChange={language => dispatch(updateSettings({ language }))}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  list: { gap: SPACING.small },
-});
 
 export default LanguageRow;
