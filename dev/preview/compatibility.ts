@@ -1,4 +1,5 @@
 import { BackHandler, TextInput } from 'react-native';
+import './measureLayout';
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
 Object.assign(TextInput.State, {
@@ -14,7 +15,8 @@ document.addEventListener(
   ({ target }) => {
     if (
       target instanceof HTMLDivElement &&
-      getComputedStyle(target).overflow === 'hidden'
+      getComputedStyle(target).overflow === 'hidden' &&
+      target.querySelector('input:focus, textarea:focus')
     ) {
       target.scrollTop = 0;
     }
