@@ -1,20 +1,25 @@
 import { useState } from 'react';
 
 /**
- * Mirrors `value` in local state. A sheet's portal passes new props one render late, and a
- * controlled input whose value lags behind its text moves the cursor to the end.
+ * Returns the latest typed text until `value` has caught up with it. A sheet's portal passes new
+ * props late, and a controlled input whose value lags loses characters and its cursor position.
  */
 export function useImmediateText(
   value: string,
   onChange: (text: string) => void,
 ): [string, (text: string) => void] {
-  const [state, setState] = useState({ value, text: value });
-  if (state.value !== value) {
-    setState({ value, text: value });
+  const [previousValue, setPreviousValue] = useState(value);
+  const [pendingTexts, setPendingTexts] = useState<string[]>([]);
+  if (value !== previousValue) {
+    // A value that was not typed comes from elsewhere, such as Undo, and replaces the text.
+    const index = pendingTexts.indexOf(value);
+    setPendingTexts(index === -1 ? [] : pendingTexts.slice(index + 1));
+    setPreviousValue(value);
   }
+
   const setText = (text: string) => {
-    setState({ value, text });
+    setPendingTexts(texts => [...texts, text]);
     onChange(text);
   };
-  return [state.text, setText];
+  return [pendingTexts.at(-1) ?? value, setText];
 }

@@ -17,10 +17,10 @@ const InsertionMarker = ({ side }: InsertionMarkerProps) => {
   const { accent } = useTokens().tones;
   return (
     <View style={[styles.marker, styles[side]]}>
+      <View style={styles.line} />
       <View style={styles.badge}>
         <Icon icon={Plus} size={12} color={accent.onForeground} />
       </View>
-      <View style={styles.line} />
     </View>
   );
 };
@@ -28,8 +28,9 @@ const InsertionMarker = ({ side }: InsertionMarkerProps) => {
 const useStyles = createThemedStyles(({ tones }) => ({
   marker: {
     position: 'absolute',
-    start: -BADGE_SIZE / 2,
-    end: RADIUS.card,
+    start: RADIUS.card,
+    // The badge is in the gutter, where the next card does not cover it.
+    end: -BADGE_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     pointerEvents: 'none',

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import Chip from '../../components/Chip';
+import ChipGroup from '../../components/ChipGroup';
 import TextField from '../../components/TextField';
 import { MAX_PAUSE_MS } from '../../constants/limits';
 import { PAUSE_PRESETS_MS } from '../../constants/macros';
+import { useImmediateText } from '../../hooks/useImmediateText';
 import { PauseDurationSchema } from '../../types/macro';
 import { parsePauseDuration } from '../../utils/pauseDuration';
-import ChipGroup from './ChipGroup';
 import { describePause } from './describeStep';
 
 interface PauseFieldProps {
@@ -17,17 +18,19 @@ interface PauseFieldProps {
 
 const PauseField = ({ durationMs, onChange }: PauseFieldProps) => {
   const { t } = useTranslation();
-  // The typed text is shown until something else, such as Undo, changes the duration.
-  const [entry, setEntry] = useState({ text: String(durationMs), durationMs });
-  const text =
-    entry.durationMs === durationMs ? entry.text : String(durationMs);
+  const [digits, setDigits] = useImmediateText(String(durationMs), newDigits =>
+    onChange(Number(newDigits)),
+  );
+  // The text stays as it was typed until something else, such as Undo, changes the duration.
+  const [entry, setEntry] = useState({ text: digits, digits });
+  const text = entry.digits === digits ? entry.text : digits;
   const isValid = v.is(PauseDurationSchema, parsePauseDuration(text));
 
   const handleChangeText = (newText: string) => {
-    const parsedMs = parsePauseDuration(newText);
-    setEntry({ text: newText, durationMs: parsedMs ?? durationMs });
-    if (parsedMs !== null) {
-      onChange(parsedMs);
+    const newDigits = String(parsePauseDuration(newText) ?? digits);
+    setEntry({ text: newText, digits: newDigits });
+    if (newDigits !== digits) {
+      setDigits(newDigits);
     }
   };
 

@@ -6,9 +6,9 @@ import ListStart from 'lucide-react-native/icons/list-start';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import CommandTile from '../../components/CommandTile';
 import { SPACING } from '../../constants/design';
 import { getStepGroup } from '../../utils/macroBlocks';
-import CommandTile from './CommandTile';
 import type { StepEditor } from './useStepEditor';
 
 interface StepCommandBarProps {

@@ -1,19 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
-import DraggableFlatList, {
-  type DragEndParams,
-  type RenderItemParams,
-} from 'react-native-draggable-flatlist';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 import EmptyState from '../../components/EmptyState';
 import { SPACING, SPRING } from '../../constants/design';
-import { useHaptics } from '../../hooks/useHaptics';
-import type { EditorStep } from '../../types/macro';
 import type { MacroProgress } from '../../utils/macroProgress';
 import InsertionSlot from './InsertionSlot';
 import { createRowStates } from './rowStates';
 import StepRow from './StepRow';
+import { useStepDrag } from './useStepDrag';
 import type { StepEditor } from './useStepEditor';
 import type { StepScroller } from './useStepScroller';
 
@@ -23,61 +18,36 @@ interface StepListProps {
   scroller: StepScroller;
 }
 
-/** The list's pan gesture must lose to scrolling, except while a step is dragged. */
-const ACTIVATION_DISTANCE = { dragging: 1, idle: 20 };
 /** In viewport heights. The default of 21 would mount every step of the longest macro. */
 const WINDOW_SIZE = 5;
 
-const getStepId = (step: EditorStep) => step.id;
-
 const StepList = ({ editor, progress, scroller }: StepListProps) => {
   const { t } = useTranslation();
-  const playHaptic = useHaptics();
   const { steps, insertionIndex, commands } = editor;
-  const [draggedStepId, setDraggedStepId] = useState<string | null>(null);
-  const draggedIndex = steps.findIndex(({ id }) => id === draggedStepId);
-  const rowStates = createRowStates(editor, progress, draggedIndex);
-
-  const handleDragBegin = (index: number) => {
-    playHaptic('press');
-    commands.setSelection(null);
-    setDraggedStepId(steps[index].id);
-  };
-
-  const handleDragEnd = ({ from, to }: DragEndParams<EditorStep>) => {
-    setDraggedStepId(null);
-    // The list reports -1 for a drag that an edit has interrupted.
-    if (steps[from]) {
-      commands.moveStepTo(from, to);
-      commands.setSelection({ stepId: steps[from].id });
-    }
-  };
-
-  const renderStep = ({ item, drag }: RenderItemParams<EditorStep>) => {
-    const state = rowStates.get(item.id);
-    return (
-      state && (
-        <StepRow
-          {...state}
-          step={item}
-          commands={commands}
-          onDragStart={drag}
-        />
-      )
-    );
-  };
-
+  const { draggedIndex, listProps, getRowKey } = useStepDrag(editor);
+  const items = createRowStates(editor, progress, draggedIndex).map(
+    (state, index) => ({
+      key: getRowKey(steps[index]),
+      step: steps[index],
+      state,
+    }),
+  );
   return (
     <DraggableFlatList
       ref={scroller.listRef}
       {...scroller.listHandlers}
-      data={steps}
-      keyExtractor={getStepId}
-      renderItem={renderStep}
+      {...listProps}
+      data={items}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item: { step, state }, drag }) => (
+        <StepRow
+          {...state}
+          step={step}
+          commands={commands}
+          onDragStart={drag}
+        />
+      )}
       windowSize={WINDOW_SIZE}
-      activationDistance={
-        ACTIVATION_DISTANCE[draggedStepId ? 'dragging' : 'idle']
-      }
       animationConfig={SPRING.sheet}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.list}
@@ -103,9 +73,6 @@ const StepList = ({ editor, progress, scroller }: StepListProps) => {
         ) : null
       }
       ListFooterComponentStyle={styles.footer}
-      onDragBegin={handleDragBegin}
-      onPlaceholderIndexChange={() => playHaptic('tick')}
-      onDragEnd={handleDragEnd}
     />
   );
 };

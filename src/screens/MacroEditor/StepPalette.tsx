@@ -1,16 +1,13 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TFunction } from 'i18next';
-import Redo2 from 'lucide-react-native/icons/redo-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import ActionPickerSheet from '../../components/actions/ActionPickerSheet';
-import IconButton from '../../components/IconButton';
+import CommandTile from '../../components/CommandTile';
+import HistoryButtons from '../../components/HistoryButtons';
 import { STEP_APPEARANCE } from '../../components/macros/stepAppearance';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/design';
-import { useIsRightToLeft } from '../../hooks/useIsRightToLeft';
-import CommandTile from './CommandTile';
 import { NEW_STEPS, PALETTE_TYPES, type PaletteType } from './newSteps';
 import type { StepCommands } from './stepCommands';
 import type { MacroDraft } from './useMacroDraft';
@@ -39,9 +36,6 @@ const StepPalette = memo(
   ({ insertionIndex, stepCount, commands, ...history }: StepPaletteProps) => {
     const { t } = useTranslation();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
-    const [undoIcon, redoIcon] = useIsRightToLeft()
-      ? [Redo2, Undo2]
-      : [Undo2, Redo2];
 
     const handleAdd = (type: PaletteType) => {
       if (type === 'action') {
@@ -61,18 +55,7 @@ const StepPalette = memo(
               {describeInsertion(t, insertionIndex, stepCount)}
             </Text>
           </View>
-          <IconButton
-            icon={undoIcon}
-            label={t('common.undo')}
-            isDisabled={!history.canUndo}
-            onPress={history.undo}
-          />
-          <IconButton
-            icon={redoIcon}
-            label={t('common.redo')}
-            isDisabled={!history.canRedo}
-            onPress={history.redo}
-          />
+          <HistoryButtons {...history} />
         </View>
         <View style={styles.tiles}>
           {PALETTE_TYPES.map(type => (

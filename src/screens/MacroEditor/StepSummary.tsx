@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import ShortcutKeys from '../../components/actions/ShortcutKeys';
 import Text from '../../components/Text';
 import type { Step } from '../../types/macro';
-import ActionStepSummary from './ActionStepSummary';
 import { describePause } from './describeStep';
 
 interface StepSummaryProps {
@@ -33,8 +32,6 @@ const StepSummary = ({ step }: StepSummaryProps) => {
       );
     case 'pause':
       return <Text variant="row">{describePause(t, step.ms)}</Text>;
-    case 'action':
-      return <ActionStepSummary action={step.action} />;
     case 'if': {
       const { field, equals, appName } = step.condition;
       return (

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import TextField from '../../components/TextField';
 import { MAX_TEXT_STEP_LENGTH } from '../../constants/macros';
+import { useImmediateText } from '../../hooks/useImmediateText';
 import { removeUntypableCharacters } from '../../utils/macroText';
 import { describeProblem } from './describeStep';
-import { useImmediateText } from './useImmediateText';
 
 interface TextStepFieldProps {
   value: string;

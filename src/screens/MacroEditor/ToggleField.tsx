@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import Chip from '../../components/Chip';
+import ChipGroup from '../../components/ChipGroup';
 import TextField from '../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useImmediateText } from '../../hooks/useImmediateText';
 import { selectToggleNames } from '../../store/macros/selectors';
 import { isSameToggle } from '../../utils/toggles';
-import ChipGroup from './ChipGroup';
-import { useImmediateText } from './useImmediateText';
 
 interface ToggleFieldProps {
   toggleName: string;

@@ -1,3 +1,4 @@
+import type { EditorStep } from '../../types/macro';
 import type { Failure } from '../../types/result';
 import { getStepGroup } from '../../utils/macroBlocks';
 import {
@@ -28,6 +29,12 @@ export interface RowState {
   isInDraggedBlock: boolean;
 }
 
+export interface StepListItem {
+  key: string;
+  step: EditorStep;
+  state: RowState;
+}
+
 function findEmptyBranch(
   { steps }: StepEditor,
   index: number,
@@ -40,12 +47,11 @@ function findEmptyBranch(
     : undefined;
 }
 
-/** Returns the state of each row by step id. */
 export function createRowStates(
   editor: StepEditor,
   progress: MacroProgress | null,
   draggedIndex: number,
-): Map<string, RowState> {
+): RowState[] {
   const { steps, nesting, problems, selected } = editor;
   const statuses = progress ? listStepStatuses(nesting, progress) : [];
   const failure = progress?.result?.ok === false ? progress.result : undefined;
@@ -53,30 +59,24 @@ export function createRowStates(
     draggedIndex === -1 ? 0 : getStepGroup(steps, draggedIndex).length;
   const insertionSide = selected?.insertsAbove ? 'above' : 'below';
 
-  return new Map(
-    steps.map(({ id, type }, index) => {
-      const { depth, block } = nesting[index];
-      const isSelected = index === selected?.index;
-      const status = statuses.at(index) ?? 'pending';
-      const state: RowState = {
-        index,
-        depth,
-        isSelected,
-        problemKind: problems.find(({ stepIndex }) => stepIndex === index)
-          ?.kind,
-        status,
-        failure: status === 'failed' ? failure : undefined,
-        insertionSide: isSelected ? insertionSide : undefined,
-        emptyBranch: findEmptyBranch(editor, index),
-        canAddElse:
-          type === 'end' &&
-          block !== undefined &&
-          block.elseIndex === undefined,
-        draggedStepCount: index === draggedIndex ? draggedStepCount : 0,
-        isInDraggedBlock:
-          index > draggedIndex && index < draggedIndex + draggedStepCount,
-      };
-      return [id, state];
-    }),
-  );
+  return steps.map(({ type }, index) => {
+    const { depth, block } = nesting[index];
+    const isSelected = index === selected?.index;
+    const status = statuses.at(index) ?? 'pending';
+    return {
+      index,
+      depth,
+      isSelected,
+      problemKind: problems.find(({ stepIndex }) => stepIndex === index)?.kind,
+      status,
+      failure: status === 'failed' ? failure : undefined,
+      insertionSide: isSelected ? insertionSide : undefined,
+      emptyBranch: findEmptyBranch(editor, index),
+      canAddElse:
+        type === 'end' && block !== undefined && block.elseIndex === undefined,
+      draggedStepCount: index === draggedIndex ? draggedStepCount : 0,
+      isInDraggedBlock:
+        index > draggedIndex && index < draggedIndex + draggedStepCount,
+    };
+  });
 }

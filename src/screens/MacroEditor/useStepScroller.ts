@@ -1,14 +1,14 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { FlatListProps } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
-import type { EditorStep } from '../../types/macro';
+import type { StepListItem } from './rowStates';
 
 /** A new row must be measured before the list can scroll to it. */
 const LAYOUT_DELAY_MS = 80;
 
 /** Scrolls a step into view, unless it is already between two visible steps. */
 export function useStepScroller(stepCount: number) {
-  const listRef = useRef<FlatList<EditorStep>>(null);
+  const listRef = useRef<FlatList<StepListItem>>(null);
   const innerIndexesRef = useRef<(number | null)[]>([]);
   const [target, setTarget] = useState<{ index: number } | null>(null);
 
@@ -48,7 +48,7 @@ export function useStepScroller(stepCount: number) {
           });
           setTarget({ index });
         },
-      } satisfies Partial<FlatListProps<EditorStep>>),
+      } satisfies Partial<FlatListProps<StepListItem>>),
     [],
   );
 
