@@ -36,6 +36,7 @@ const HeaderBanner = ({
   const { surface, foreground } = useTokens().tones[tone];
   const isRow = variant === 'row';
   const isNarrow = variant === 'narrow';
+  const rowLineCount = detail === undefined ? 2 : 1;
   const textProps = {
     adjustsFontSizeToFit: true,
     maxFontSizeMultiplier: MAX_FONT_SCALE,
@@ -56,7 +57,7 @@ const HeaderBanner = ({
           {...textProps}
           variant="label"
           tone={tone}
-          numberOfLines={isRow ? 2 : 5}
+          numberOfLines={isRow ? rowLineCount : 5}
         >
           {message}
         </Text>

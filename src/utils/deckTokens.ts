@@ -51,6 +51,7 @@ export interface DeckTokens {
   /** Behind a knob, slider, pad or widget. */
   panel: Face;
   tints: Record<Tint, string>;
+  liveLabel: { fill: string; text: string };
   knobRim: string[];
   thumb: { gradient: string[]; grip: string };
   shadow: string;
@@ -114,7 +115,10 @@ function deriveFace(theme: Theme, color: string, highlightHue: string): Face {
 }
 
 function deriveLitFace(theme: Theme, hue: string): Face {
-  const face = deriveFace(theme, mixColors(theme.colors.key, hue, 0.18), hue);
+  const { key } = theme.colors;
+  // Darkening a dark key first keeps the hue saturated.
+  const unlit = isDarkColor(key) ? mixColors(key, BLACK, 0.55) : key;
+  const face = deriveFace(theme, mixColors(unlit, hue, 0.19), hue);
   return { ...face, border: face.highlight };
 }
 
@@ -157,18 +161,28 @@ export function deriveDeckTokens(theme: Theme): DeckTokens {
   const key = deriveFace(theme, colors.key, colors.accent);
   const text = selectTextColor(colors.keyText, colors.bg);
   const hasDarkKeys = isDarkColor(key.base);
+  const backgroundGradient =
+    material === 'glass' ? deriveBackgroundGradient(colors) : null;
+  const ensureReadable = (color: string) =>
+    (backgroundGradient ?? [colors.bg]).reduce(
+      (adjusted, stop) => ensureContrast(adjusted, stop, MIN_TEXT_CONTRAST),
+      color,
+    );
   return {
     background: colors.bg,
-    backgroundGradient:
-      material === 'glass' ? deriveBackgroundGradient(colors) : null,
-    text,
-    textSecondary: deriveHintColor(text, colors.bg),
-    accent: ensureContrast(colors.accent, colors.bg, MIN_TEXT_CONTRAST),
+    backgroundGradient,
+    text: ensureReadable(text),
+    textSecondary: ensureReadable(deriveHintColor(text, colors.bg)),
+    accent: ensureReadable(colors.accent),
     key,
     activeKey: deriveLitFace(theme, colors.accent),
     alertKey: deriveLitFace(theme, DANGER_HUE),
     panel: deriveFace(theme, derivePanelColor(theme), colors.accent),
     tints: deriveTints(key),
+    liveLabel: {
+      fill: ensureContrast(DANGER_HUE, WHITE, MIN_TEXT_CONTRAST),
+      text: WHITE,
+    },
     knobRim: [
       mixColors(key.base, WHITE, hasDarkKeys ? 0.2 : 0.9),
       mixColors(key.base, BLACK, hasDarkKeys ? 0.25 : 0.2),

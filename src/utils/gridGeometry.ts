@@ -1,9 +1,8 @@
 import type { Size } from '../types/common';
-import type { Control, Layout } from '../types/layout';
+import type { CellArea, GridSize } from '../types/layout';
 import { clamp } from './number';
 
-type CellArea = Pick<Control, 'row' | 'col' | 'w' | 'h'>;
-type Grid = Pick<Layout, 'rows' | 'cols'> & { controls: CellArea[] };
+type Grid = GridSize & { controls: CellArea[] };
 
 export interface Frame extends Size {
   left: number;

@@ -2,7 +2,7 @@ import type { ActionTarget } from '../types/action';
 import type { Pane, PaneIndex } from '../types/deck';
 import type { Layout } from '../types/layout';
 import type { ComputerApp } from '../types/query';
-import { isFallbackLayout, matchBundleId } from './layoutSelection';
+import { isFallbackLayout } from './layoutSelection';
 
 export interface VisiblePane {
   index: PaneIndex;
@@ -35,31 +35,29 @@ export function describePane(
   };
 }
 
-function isShowingApp(pane: VisiblePane, bundleId: string): boolean {
-  return (
-    pane.app?.bundleId === bundleId ||
-    (pane.isPinned &&
-      pane.target !== undefined &&
-      pane.target.bundleIds.some(pattern => matchBundleId(pattern, bundleId)))
-  );
-}
-
 /**
- * Returns the pane that must switch to the app `bundleId`: the focused pane, or the other one if the
- * focused pane is pinned. Returns undefined if a pane already shows the app, or if all are pinned.
+ * Returns the pane that must switch to the app `bundleId`, whose layout is `layoutId`: a pane that
+ * already has that layout, else the focused pane, else the other one. A pinned pane never switches.
  */
 export function findPaneToSwitch(
   panes: VisiblePane[],
   focusedPaneIndex: PaneIndex,
-  bundleId: string,
+  { bundleId, layoutId }: { bundleId: string; layoutId: string },
 ): VisiblePane | undefined {
-  if (panes.some(pane => isShowingApp(pane, bundleId))) {
+  const panesWithLayout = panes.filter(pane => pane.layout.id === layoutId);
+  if (
+    panesWithLayout.some(
+      pane => pane.isPinned || pane.app?.bundleId === bundleId,
+    )
+  ) {
     return undefined;
   }
-  const unpinnedPanes = panes.filter(pane => !pane.isPinned);
+  const candidates =
+    panesWithLayout.length > 0
+      ? panesWithLayout
+      : panes.filter(pane => !pane.isPinned);
   return (
-    unpinnedPanes.find(pane => pane.index === focusedPaneIndex) ??
-    unpinnedPanes[0]
+    candidates.find(pane => pane.index === focusedPaneIndex) ?? candidates[0]
   );
 }
 

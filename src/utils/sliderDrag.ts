@@ -4,11 +4,24 @@ import { calculateFineGain } from './steps';
 /** The distance, in dp, of one step of a relative slider. */
 export const RELATIVE_STEP_LENGTH = 12;
 
+/** A shorter track still takes this drag to cross, so that a finger can select a single step. */
+const MIN_RANGE_LENGTH = 160;
+
 export interface SliderTrack {
   isVertical: boolean;
   /** The slider's size across the track. Movement is finer beyond it. */
   breadth: number;
   stepLength: number;
+}
+
+/** A null `stepCount` is a relative slider. */
+export function calculateStepLength(
+  travel: number,
+  stepCount: number | null,
+): number {
+  return stepCount === null
+    ? RELATIVE_STEP_LENGTH
+    : Math.max(travel, MIN_RANGE_LENGTH) / stepCount;
 }
 
 /** Returns the steps of a move, positive up or right. Points are relative to the slider's center. */

@@ -17,11 +17,6 @@ export interface StepBatch {
   stepIndex: number;
 }
 
-export function createStepPosition(stepIndex: number): StepPosition {
-  'worklet';
-  return { position: stepIndex, stepIndex };
-}
-
 /** Moves by `distance` steps, within 0 to `stepCount`. A null `stepCount` is an endless control. */
 export function advanceSteps(
   previous: StepPosition,

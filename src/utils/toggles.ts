@@ -8,5 +8,7 @@ export function getToggleName(control: Control): string | null {
 }
 
 export function isSameToggle(firstName: string, secondName: string): boolean {
-  return firstName.toLowerCase() === secondName.toLowerCase();
+  const normalizeName = (name: string) =>
+    name.toLowerCase().replace(/\s+/g, ' ');
+  return normalizeName(firstName) === normalizeName(secondName);
 }

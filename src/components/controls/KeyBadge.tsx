@@ -2,7 +2,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { useTokens } from '../../hooks/useTokens';
-import { selectContrastingColor } from '../../utils/color';
 import type { Face } from '../../utils/deckTokens';
 import { clamp } from '../../utils/number';
 import Icon from '../Icon';
@@ -22,9 +21,9 @@ const MIN_LIVE_LABEL_WIDTH = 104;
 /** Shows a key's state by shape, in its top right corner: a filled or hollow lamp, a question mark or a word. */
 const KeyBadge = ({ kind, face, outline }: KeyBadgeProps) => {
   const { t } = useTranslation();
-  const { shape } = useTokens().theme;
+  const { theme, deck } = useTokens();
   const size = clamp(Math.min(outline.width, outline.height) * 0.16, 10, 16);
-  const inset = shape === 'keycap' ? 3 : 3 + outline.borderRadius * 0.24;
+  const inset = theme.shape === 'keycap' ? 3 : 3 + outline.borderRadius * 0.24;
 
   function renderContent() {
     if (kind === 'running') {
@@ -48,11 +47,10 @@ const KeyBadge = ({ kind, face, outline }: KeyBadgeProps) => {
     }
     if (kind === 'live' && outline.width >= MIN_LIVE_LABEL_WIDTH) {
       return (
-        <View style={[styles.liveLabel, { backgroundColor: face.highlight }]}>
-          <ControlText
-            color={selectContrastingColor(face.highlight)}
-            fontSize={10}
-          >
+        <View
+          style={[styles.liveLabel, { backgroundColor: deck.liveLabel.fill }]}
+        >
+          <ControlText color={deck.liveLabel.text} fontSize={10}>
             {t('deck.state.live').toUpperCase()}
           </ControlText>
         </View>

@@ -28,7 +28,13 @@ const KnobDial = ({ layout, litTicks, children }: KnobDialProps) => {
     capDiameter * 0.12
   }px ${shadow}`;
   return (
-    <View style={[styles.centered, createCircleStyle(diameter)]}>
+    <View
+      style={[
+        styles.centered,
+        createCircleStyle(diameter),
+        { marginVertical: layout.margin },
+      ]}
+    >
       <Svg
         width={diameter}
         height={diameter}

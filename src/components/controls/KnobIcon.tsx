@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { CONTROL_ICONS } from '../../constants/controlIcons';
 import { useTokens } from '../../hooks/useTokens';
@@ -12,13 +11,11 @@ interface KnobIconProps {
 
 /** An endless knob has no value, so its cap shows an icon while it rests. */
 const KnobIcon = ({ control, capDiameter }: KnobIconProps) => (
-  <View>
-    <Icon
-      icon={CONTROL_ICONS[control.icon ?? ''] ?? RotateCw}
-      size={capDiameter * 0.28}
-      color={useTokens().deck.key.hint}
-    />
-  </View>
+  <Icon
+    icon={CONTROL_ICONS[control.icon ?? ''] ?? RotateCw}
+    size={capDiameter * 0.28}
+    color={useTokens().deck.key.hint}
+  />
 );
 
 export default KnobIcon;

@@ -7,15 +7,15 @@ import { calculatePanelLayout } from './panelLayout';
 
 interface PanelLabelProps {
   frame: ControlFrameProps;
-  /** The default is the width of the panel's content. */
+  /** By default the label can span the panel. */
   maxWidth?: number;
   children: string;
 }
 
 const PanelLabel = ({ frame, maxWidth, children }: PanelLabelProps) => {
   const { theme, deck } = useTokens();
-  const { labelSize, labelHeight, content } = calculatePanelLayout(frame);
-  const width = maxWidth ?? content.width;
+  const { labelSize, labelHeight, padding } = calculatePanelLayout(frame);
+  const width = maxWidth ?? frame.width - padding;
   return (
     labelSize > 0 && (
       <View style={[styles.label, { height: labelHeight }]}>

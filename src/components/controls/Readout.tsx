@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
@@ -37,13 +37,13 @@ const Readout = memo(
     textAlign = 'center',
   }: ReadoutProps) => {
     const fontFamily = useTokens().deck.numeralFont;
-    const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(
-      () => ({
-        text: isKnown.get()
-          ? formatStep(scale, stepIndex.get()) + suffix
-          : UNKNOWN_TEXT,
-      }),
-    );
+    const animatedProps = useAnimatedProps(() => {
+      const text = isKnown.get()
+        ? formatStep(scale, stepIndex.get()) + suffix
+        : UNKNOWN_TEXT;
+      // A React render of TextInput overwrites `text` with `defaultValue`.
+      return { text, defaultValue: text };
+    });
     const animatedStyle = useAnimatedStyle(() => ({
       opacity: scale || isTouched.get() ? 1 : withTiming(0, RELEASE_FADE),
     }));

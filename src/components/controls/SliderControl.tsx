@@ -1,10 +1,7 @@
 import { useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useTokens } from '../../hooks/useTokens';
-import {
-  measureSliderMove,
-  RELATIVE_STEP_LENGTH,
-} from '../../utils/sliderDrag';
+import { calculateStepLength, measureSliderMove } from '../../utils/sliderDrag';
 import AdjustableTarget from './AdjustableTarget';
 import type { ControlProps } from './controlProps';
 import Readout from './Readout';
@@ -23,7 +20,7 @@ function useSliderHandlers(
 ): TouchHandlers {
   const previousPoint = useSharedValue({ x: 0, y: 0 });
   return useMemo(() => {
-    const stepLength = scale ? travel / scale.stepCount : RELATIVE_STEP_LENGTH;
+    const stepLength = calculateStepLength(travel, scale?.stepCount ?? null);
     const track = { isVertical, breadth, stepLength };
     return {
       onStart: point => {

@@ -13,6 +13,8 @@ export interface KnobLayout {
   capDiameter: number;
   /** How far the dial's center is above the control's center. */
   centerOffset: number;
+  /** The space above and below the dial. */
+  margin: number;
   tickPaths: string[];
   tickWidth: number;
   readoutSize: number;
@@ -30,6 +32,7 @@ export function calculateKnobLayout(
     diameter,
     capDiameter,
     centerOffset: labelHeight / 2,
+    margin: Math.min((content.height - diameter) / 2, diameter * 0.05),
     tickPaths: createTickPaths((diameter - tickWidth) / 2, scale !== null),
     tickWidth,
     readoutSize: (capDiameter * 0.92) / (measureReadoutLength(scale) + 1),

@@ -34,9 +34,9 @@ export function calculateSliderLayout(
   const readoutHeight = readoutSize * 1.7;
   const length = isVertical
     ? content.height - readoutHeight
-    : content.width - 4 * padding;
+    : content.width - 2 * padding;
   const thumbBreadth = isVertical
-    ? Math.min(content.width * 0.62, 64)
+    ? Math.min(content.width * 0.66, 64)
     : Math.min(content.height * 0.76, 56);
   const thumbLength = Math.min(
     thumbBreadth * (isVertical ? 0.46 : 0.56),

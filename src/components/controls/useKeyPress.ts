@@ -32,7 +32,7 @@ export function useKeyPress(
   const playHaptic = useHaptics();
   const { openSession, closeSession, isSessionOpen } = useTouchSession(props);
   const isPressed = useSharedValue(false);
-  const activatedAtMs = useRef(0);
+  const firstActivation = useRef({ controlId: '', timeMs: 0 });
 
   const pressKey = useStableCallback(() =>
     openSession(() => {
@@ -74,11 +74,15 @@ export function useKeyPress(
   );
 
   function confirmByReactivation(): void {
-    if (Date.now() - activatedAtMs.current < REACTIVATION_WINDOW_MS) {
-      activatedAtMs.current = 0;
+    const { controlId, timeMs } = firstActivation.current;
+    if (
+      controlId === control.id &&
+      Date.now() - timeMs < REACTIVATION_WINDOW_MS
+    ) {
+      firstActivation.current.timeMs = 0;
       runAction();
     } else {
-      activatedAtMs.current = Date.now();
+      firstActivation.current = { controlId: control.id, timeMs: Date.now() };
       AccessibilityInfo.announceForAccessibility(i18n.t('deck.activateAgain'));
     }
   }

@@ -5,6 +5,7 @@ import {
   type ManualGesture,
   type TouchData,
 } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import type { Point } from '../../types/deck';
 import type { ControlProps } from './controlProps';
 
@@ -24,7 +25,7 @@ function calculateCentroid(touches: TouchData[], origin: Point): Point {
   return { x: x - origin.x, y: y - origin.y };
 }
 
-function listUnchangedTouches(event: GestureTouchEvent): TouchData[] {
+function listRemainingTouches(event: GestureTouchEvent): TouchData[] {
   'worklet';
   return event.allTouches.filter(touch =>
     event.changedTouches.every(({ id }) => id !== touch.id),
@@ -36,15 +37,17 @@ export function useTouchGesture(
   { width, height, touchMargin = 0, isDisabled = false }: ControlProps,
   { onStart, onMove, onFingersChange, onEnd }: TouchHandlers,
 ): ManualGesture {
+  const isTracking = useSharedValue(false);
   return useMemo(() => {
     const center = { x: width / 2 + touchMargin, y: height / 2 + touchMargin };
     return Gesture.Manual()
       .enabled(!isDisabled)
       .onTouchesDown((event, manager) => {
         const point = calculateCentroid(event.allTouches, center);
-        if (listUnchangedTouches(event).length > 0) {
+        if (isTracking.get()) {
           onFingersChange(point, event.allTouches.length);
         } else {
+          isTracking.set(true);
           // Activation keeps an enclosing scroll view or sheet from taking the drag.
           manager.activate();
           onStart(point, event.allTouches.length);
@@ -55,26 +58,32 @@ export function useTouchGesture(
       )
       .onTouchesUp((event, manager) => {
         onMove(calculateCentroid(event.allTouches, center));
-        const remaining = listUnchangedTouches(event);
+        const remaining = listRemainingTouches(event);
         if (remaining.length > 0) {
           onFingersChange(
             calculateCentroid(remaining, center),
             remaining.length,
           );
         } else {
+          isTracking.set(false);
           onEnd(false);
           manager.end();
         }
       })
       .onTouchesCancelled((_event, manager) => {
-        onEnd(true);
-        manager.fail();
+        // Ending a gesture can also report its last touch as cancelled.
+        if (isTracking.get()) {
+          isTracking.set(false);
+          onEnd(true);
+          manager.fail();
+        }
       });
   }, [
     width,
     height,
     touchMargin,
     isDisabled,
+    isTracking,
     onStart,
     onMove,
     onFingersChange,

@@ -15,15 +15,23 @@ import { clearPane, showAppInPane, showLayoutInPane } from './slice';
 /** An app without a layout must stay in front this long, so that passing through it does not flash Everyday. */
 export const FALLBACK_DELAY_MS = 200;
 
+function selectAutomaticLayout(state: RootState, bundleId: string): Layout {
+  return selectLayoutForApp(state, bundleId) ?? selectFallbackLayout(state);
+}
+
 function selectPaneToSwitch(state: RootState): VisiblePane | undefined {
-  const frontApp = selectFrontApp(state);
-  return frontApp
-    ? findPaneToSwitch(
-        selectVisiblePanes(state),
-        state.deck.focusedPaneIndex,
-        frontApp.bundleId,
-      )
-    : undefined;
+  const bundleId = selectFrontApp(state)?.bundleId;
+  if (bundleId === undefined) {
+    return undefined;
+  }
+  return findPaneToSwitch(
+    selectVisiblePanes(state),
+    state.deck.focusedPaneIndex,
+    {
+      bundleId,
+      layoutId: selectAutomaticLayout(state, bundleId).id,
+    },
+  );
 }
 
 export function followFrontApp(store: AppStore): Unsubscribe[] {
@@ -53,15 +61,6 @@ export function followFrontApp(store: AppStore): Unsubscribe[] {
   ];
 }
 
-/** Returns the layout that auto-switch shows for the app of the built-in `layout`. */
-function selectEffectiveLayout(state: RootState, layout: Layout): Layout {
-  const [bundleId] = layout.appBundleIds;
-  return (
-    (bundleId ? selectLayoutForApp(state, bundleId) : undefined) ??
-    selectFallbackLayout(state)
-  );
-}
-
 /** Unpins a deleted layout, and moves a pin from a built-in layout to the copy that an edit made. */
 export function followLayoutChanges(store: AppStore): Unsubscribe {
   let previousLayouts = store.getState().layouts;
@@ -76,7 +75,10 @@ export function followLayoutChanges(store: AppStore): Unsubscribe {
         if (layout === undefined) {
           store.dispatch(clearPane(paneIndex));
         } else if (layout?.builtIn) {
-          const { id, builtIn } = selectEffectiveLayout(state, layout);
+          const { id, builtIn } = selectAutomaticLayout(
+            state,
+            layout.appBundleIds[0] ?? '',
+          );
           if (!builtIn && !(id in previousLayouts)) {
             store.dispatch(showLayoutInPane({ layoutId: id, paneIndex }));
           }
