@@ -49,3 +49,11 @@ export interface CommerceServices {
   ads?: AdProvider;
   push?: PushService;
 }
+
+/** A build without a server shows no ads, since Pro could not remove them. */
+export function getAdProvider({
+  ads,
+  apiBaseUrl,
+}: CommerceServices): AdProvider | undefined {
+  return apiBaseUrl === null ? undefined : ads;
+}

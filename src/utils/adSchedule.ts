@@ -6,7 +6,7 @@ import {
 import { MINUTE_MS } from '../constants/time';
 import type { AdState } from '../types/entitlement';
 
-export interface UserActivity {
+interface UserActivity {
   /** 0 during a press, drag, macro or voice command. */
   idleDurationMs: number;
   isStreamOrCallActive: boolean;

@@ -6,7 +6,11 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_COLUMN_WIDTH, SPACING } from '../../constants/design';
+import {
+  CONTROL_HEIGHT,
+  MAX_COLUMN_WIDTH,
+  SPACING,
+} from '../../constants/design';
 import { FULLSCREEN_AD_CLOSE_DELAY_SECONDS } from '../../constants/entitlement';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useCountdown } from '../../hooks/useCountdown';
@@ -39,6 +43,11 @@ const FullscreenCreativeView = ({
 
   // The screensaver waits until the ad has closed.
   useEffect(() => activity.beginActivity(), [activity]);
+
+  const handleRemoveAds = () => {
+    onClose();
+    navigation.navigate('Account');
+  };
 
   return (
     <Modal
@@ -86,23 +95,20 @@ const FullscreenCreativeView = ({
           onError={onClose}
         />
         <View style={styles.actions}>
-          <ButtonRow>
-            <Button
-              variant="outlined"
-              label={t('ads.removeAds')}
-              isDisabled={!isClosable}
-              onPress={() => navigation.navigate('Account')}
-            />
-            <Button
-              label={
-                isClosable
-                  ? t('common.close')
-                  : t('ads.closeIn', { seconds: secondsLeft })
-              }
-              isDisabled={!isClosable}
-              onPress={onClose}
-            />
-          </ButtonRow>
+          {isClosable ? (
+            <ButtonRow>
+              <Button
+                variant="outlined"
+                label={t('ads.removeAds')}
+                onPress={handleRemoveAds}
+              />
+              <Button label={t('common.close')} onPress={onClose} />
+            </ButtonRow>
+          ) : (
+            <Text variant="button" tone="secondary" style={styles.countdown}>
+              {t('ads.closeIn', { seconds: secondsLeft })}
+            </Text>
+          )}
         </View>
       </View>
     </Modal>
@@ -123,10 +129,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   actions: {
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,
+    minHeight: CONTROL_HEIGHT + SPACING.gap,
     alignSelf: 'center',
+    justifyContent: 'center',
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.gap,
   },
+  countdown: { textAlign: 'center', fontVariant: ['tabular-nums'] },
 }));
 
 export default FullscreenCreativeView;

@@ -11,6 +11,8 @@ import { INTERFACE_FONT } from '../../constants/fonts';
 import { MINUTE_MS } from '../../constants/time';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useNow } from '../../hooks/useNow';
+import { useRuntime } from '../../hooks/useRuntime';
+import { getAdProvider } from '../../services/commerce';
 import { selectEntitlement } from '../../store/account/selectors';
 import { calculatePlan, calculateTrialDaysLeft } from '../../utils/entitlement';
 import ProStatus from './ProStatus';
@@ -25,6 +27,7 @@ const APPEARANCES = {
 const PlanCard = () => {
   const { t } = useTranslation();
   const entitlement = useAppSelector(selectEntitlement);
+  const hasAds = Boolean(getAdProvider(useRuntime().services));
   const now = useNow(MINUTE_MS);
   const plan = calculatePlan(entitlement, now);
   const daysLeft = calculateTrialDaysLeft(entitlement, now);
@@ -44,7 +47,11 @@ const PlanCard = () => {
           : t(`account.plan.${plan}.title`)}
       </Text>
       {plan === 'trial' && <TrialMeter daysLeft={daysLeft} />}
-      {plan !== 'pro' && <Text>{t(`account.plan.${plan}.message`)}</Text>}
+      {plan !== 'pro' && (
+        <Text>
+          {t(hasAds ? `account.plan.${plan}.message` : 'account.plan.noAds')}
+        </Text>
+      )}
       {plan === 'pro' && entitlement.lastVerified !== null && (
         <ProStatus
           lastVerified={entitlement.lastVerified}

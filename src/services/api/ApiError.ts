@@ -8,7 +8,7 @@ type ErrorBody = components['schemas']['Error'];
  * The server's codes, and two of the client's own: `unreachable` for a timeout, a network failure
  * or a reply that is not the server's, and `notConfigured` for a build without a server.
  */
-export type ApiErrorCode = ErrorBody['code'] | 'unreachable' | 'notConfigured';
+type ApiErrorCode = ErrorBody['code'] | 'unreachable' | 'notConfigured';
 
 const ErrorBodySchema = v.object({
   // A newer server can send a code that this version does not list.

@@ -3,12 +3,12 @@ import { TimestampSchema } from '../../types/common';
 import type { components, operations } from './schema.generated';
 import { sendRequest } from './sendRequest';
 
-export type Weather = components['schemas']['Weather'];
-export type WeatherQuery =
+type Weather = components['schemas']['Weather'];
+type WeatherQuery =
   | { lat: number; lon: number }
   | { city: string; language?: string };
 
-export const WeatherSchema: v.GenericSchema<Weather> = v.object({
+const WeatherSchema: v.GenericSchema<Weather> = v.object({
   temp: v.number(),
   code: v.number(),
   isDay: v.boolean(),

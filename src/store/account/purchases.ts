@@ -5,7 +5,7 @@ import { selectEntitlement } from './selectors';
 import { verifyPro } from './verification';
 
 /** `recorded` means that the entitlement now holds the result. */
-export type BillingOutcome = 'recorded' | 'cancelled' | 'nothingToRestore';
+type BillingOutcome = 'recorded' | 'cancelled' | 'nothingToRestore';
 
 export class BillingError extends Error {
   constructor(cause: unknown) {
