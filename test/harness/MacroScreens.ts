@@ -61,6 +61,12 @@ export class MacroScreens {
     await expect(this.sheet).toHaveCount(0);
   }
 
+  /** Opens a step's inspector sheet, and presses a button that closes it. */
+  async applyCommand(index: number, buttonName: string) {
+    await this.steps.nth(index).click();
+    await this.closeSheet(buttonName);
+  }
+
   async addTextStep(text: string) {
     await this.addStep('text');
     await this.sheet.getByRole('textbox').fill(text);
