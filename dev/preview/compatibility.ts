@@ -1,4 +1,5 @@
 import { BackHandler, TextInput } from 'react-native';
+import './fontScale';
 import './measureLayout';
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.

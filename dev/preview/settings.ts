@@ -8,3 +8,6 @@ export const COMPUTER_URLS = parameters.has('computer')
 /** The server's address: `?api=<url>`. An empty value gives a build without a server. */
 export const API_BASE_URL =
   (parameters.get('api') ?? 'http://127.0.0.1:8080') || null;
+
+/** The device's text size: set `localStorage.previewFontScale = 1.35` and reload. */
+export const FONT_SCALE = Number(localStorage.getItem('previewFontScale') ?? 1);

@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { INTERFACE_FONT } from '../constants/fonts';
+import { INTERFACE_FONT, MAX_FONT_SCALE } from '../constants/fonts';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useTokens } from '../hooks/useTokens';
@@ -20,6 +20,7 @@ const Input = ({ style, ...inputProps }: TextInputProps) => {
       placeholderTextColor={colors.textSecondary}
       selectionColor={tones.accent.foreground}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       disableFullscreenUI
       {...inputProps}
       style={[styles.input, isRightToLeft && styles.rightToLeft, style]}

@@ -3,7 +3,7 @@ import {
   StyleSheet,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { INTERFACE_FONT } from '../constants/fonts';
+import { INTERFACE_FONT, MAX_FONT_SCALE } from '../constants/fonts';
 import { useTokens } from '../hooks/useTokens';
 import type { ToneName } from '../utils/tokens';
 
@@ -11,8 +11,6 @@ interface TextProps extends NativeTextProps {
   variant?: keyof typeof styles;
   tone?: ToneName | 'secondary';
 }
-
-const MAX_FONT_SCALE = 1.6;
 
 const Text = ({
   variant = 'body',

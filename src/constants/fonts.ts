@@ -40,3 +40,6 @@ export const THEME_FONTS: Record<
     numeral: 'BarlowSemiCondensed-Light',
   },
 };
+
+/** How far text follows the system's text size setting. */
+export const MAX_FONT_SCALE = 1.6;

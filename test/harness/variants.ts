@@ -39,6 +39,12 @@ const VARIANTS = [
     insets: NOTCH_INSETS,
     language: 'ar',
   },
+  {
+    name: 'large-text',
+    viewport: VIEWPORTS.phone,
+    insets: NOTCH_INSETS,
+    fontScale: 1.35,
+  },
 ];
 
 /** Longer than the app's springs take to settle. */
@@ -59,11 +65,15 @@ export function describeVariants(defineTests: (variant: Variant) => void) {
     insets,
     themeId = 'graphite',
     language = 'en',
+    fontScale = 1,
   } of VARIANTS) {
     test.describe(variantName, () => {
       test.use({ viewport, defaultSettings: { themeId, language } });
 
       test.beforeEach(async ({ page }) => {
+        await page.addInitScript(
+          `localStorage.previewFontScale = ${fontScale}`,
+        );
         const devTools = await page.context().newCDPSession(page);
         await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       });
