@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import * as account from './account';
+import * as backup from './backup';
 import { builtInsReducer } from './builtIns/slice';
 import * as computers from './computers';
 import * as connection from './connection';
@@ -18,6 +19,8 @@ export const FEATURES: StoreFeature[] = [
   settings,
   computers,
   connection,
+  // Records are written in this order, and a pending backup must be marked before its data changes.
+  backup,
   layouts,
   macros,
   themes,
@@ -34,6 +37,7 @@ export const rootReducer = combineReducers({
   ...settings.reducers,
   ...computers.reducers,
   ...connection.reducers,
+  ...backup.reducers,
   ...layouts.reducers,
   ...macros.reducers,
   ...themes.reducers,

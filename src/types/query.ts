@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { SnapshotSchema } from './backup';
 import { PluginSchema } from './plugin';
 
 export interface MenuItem {
@@ -22,6 +23,7 @@ export const QUERY_SCHEMAS = {
   scenes: v.array(v.string()),
   audioInputs: v.array(v.object({ input: v.string(), name: v.string() })),
   automations: v.array(v.object({ id: v.string(), name: v.string() })),
+  backups: v.array(SnapshotSchema),
   pluginExamples: v.array(PluginSchema),
   pluginFiles: v.array(v.string()),
 };
