@@ -3,4 +3,5 @@ import { GENERATED_ICONS } from './controlIcons.generated';
 
 /** The icons that a control or a layout can name. scripts/control-icons.txt lists them. */
 export const CONTROL_ICONS: Record<string, LucideIcon | undefined> =
-  GENERATED_ICONS;
+  // Without a prototype, a name such as "constructor" finds no icon.
+  Object.assign(Object.create(null), GENERATED_ICONS);

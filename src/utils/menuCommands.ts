@@ -102,7 +102,7 @@ function findIconForTitle(title: string): string | undefined {
   const text = title.toLowerCase();
   return (
     ICONS_BY_TITLE.find(([pattern]) => pattern.test(text))?.[1] ??
-    text.split(/\W+/).find(word => Object.hasOwn(CONTROL_ICONS, word))
+    text.split(/\W+/).find(word => word in CONTROL_ICONS)
   );
 }
 

@@ -48,6 +48,12 @@ export class LayoutScreens {
     return this.getButton(this.t('deck.edit')).click();
   }
 
+  openMenuDraft() {
+    return this.page
+      .getByRole('button', { name: this.t('deck.makeLayout') })
+      .click();
+  }
+
   /** Presses a button that closes every sheet, and waits until they are gone. */
   async closeSheetWith(buttonName: string) {
     await this.page
@@ -67,8 +73,16 @@ export class LayoutScreens {
     await this.getItem(name).click();
   }
 
+  async renameControl(name: string, newName: string) {
+    await this.inspectControl(name);
+    await this.getField(this.t('layoutEditor.field.label')).fill(newName);
+    await this.closeSheetWith(this.t('common.done'));
+  }
+
   /** Drags from the center of `source` to the center of `target`, and returns the finger, still down. */
   async startDrag(source: Locator, target: Locator) {
+    // A trial click waits until the element has stopped moving.
+    await target.click({ trial: true });
     const [from, to] = [await getCenter(source), await getCenter(target)];
     const finger = await (await Touchscreen.open(this.page)).press(from);
     await finger.moveBy({ x: to.x - from.x, y: to.y - from.y }, 20);

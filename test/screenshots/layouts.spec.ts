@@ -92,17 +92,15 @@ describeVariants(({ t, captureScreen }) => {
 
   test('layout from menus', async ({ app, page, computer }) => {
     await app.launchPaired();
-    const makeLayoutButton = page.getByRole('button', {
-      name: t('deck.makeLayout'),
-    });
+    const screens = new LayoutScreens(page, t);
     await computer.applyControl('permissions', { accessibility: false });
-    await makeLayoutButton.click();
+    await screens.openMenuDraft();
     await expect(page.getByText(t('layoutEditor.menus.failed'))).toBeVisible();
     await captureScreen(page, 'layout-from-menus-failed');
 
     await computer.applyControl('permissions', { accessibility: true });
     await app.getButton(t('common.retry')).click();
-    await expect(new LayoutScreens(page, t).getItem('New Note')).toBeVisible();
+    await expect(screens.getItem('New Note')).toBeVisible();
     await captureScreen(page, 'layout-from-menus');
   });
 });

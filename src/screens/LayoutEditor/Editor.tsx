@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useTranslation } from 'react-i18next';
+import HistoryButtons from '../../components/HistoryButtons';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { SPACING } from '../../constants/design';
@@ -9,7 +10,6 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { Layout } from '../../types/layout';
 import Canvas from './Canvas';
 import ControlActionSheet from './ControlActionSheet';
-import HistoryButtons from './HistoryButtons';
 import InspectorBar from './InspectorBar';
 import InspectorPane from './InspectorPane';
 import SaveButtons from './SaveButtons';
@@ -34,7 +34,7 @@ const Editor = ({ initialLayout, isNew }: EditorProps) => {
   const hasBottomBar = isTablet || !isLandscape;
   const buttons = (
     <View style={styles.buttons}>
-      <HistoryButtons editor={editor} />
+      <HistoryButtons {...editor} />
       <View style={styles.fill}>
         <SaveButtons editor={editor} isNew={isNew} />
       </View>

@@ -81,6 +81,7 @@ const LayoutList = memo(
     return (
       <FlatList
         ref={listRef}
+        testID="layout-list"
         data={rows}
         keyExtractor={row => row.layouts[0].id}
         renderItem={({ item }) => renderRow(item)}

@@ -19,10 +19,16 @@ export const layoutsSlice = createSlice({
       });
       layouts[payload.id] = payload;
     },
+    /** Stores many layouts in one update. The caller ensures that no app is in two layouts. */
+    addLayouts(layouts, { payload }: PayloadAction<Layout[]>) {
+      for (const layout of payload) {
+        layouts[layout.id] = layout;
+      }
+    },
     deleteLayout(layouts, { payload: id }: PayloadAction<string>) {
       delete layouts[id];
     },
   },
 });
 
-export const { saveLayout, deleteLayout } = layoutsSlice.actions;
+export const { saveLayout, addLayouts, deleteLayout } = layoutsSlice.actions;
