@@ -135,7 +135,7 @@ export function calculatePrayerSchedule(
 ): PrayerSchedule {
   const today = getLocalTime(nowMs, location.timeZone).epochDay;
   // At high latitudes, yesterday's Isha can fall after midnight, and tomorrow's Fajr before it.
-  const timetables = [today - 1, today, today + 1].map(epochDay =>
+  const timetables = [today - 1, today, today + 1, today + 2].map(epochDay =>
     calculateTimetable(epochDay, location, settings),
   );
   const times = timetables.flat();

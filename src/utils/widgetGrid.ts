@@ -22,6 +22,21 @@ const PREFERRED_WIDTHS = { list: 350, other: 180 };
 /** A row that holds only lists takes this share of another row's height. */
 const LIST_ROW_WEIGHT = 0.76;
 
+/** Widgets shrink in an area that is narrower than this. */
+const MIN_UNSCALED_WIDTHS = { portrait: 330, landscape: 720 };
+/** Widgets grow in an area whose shorter side is longer than this. */
+const MAX_UNSCALED_SIDE = 520;
+
+/** Returns the factor between `size` and the size that arrangeWidgets receives. */
+export function calculateWidgetScale({ width, height }: Size): number {
+  const maxScale =
+    width / MIN_UNSCALED_WIDTHS[width > height ? 'landscape' : 'portrait'];
+  return Math.min(
+    Math.max(Math.min(width, height) / MAX_UNSCALED_SIDE, 1),
+    maxScale,
+  );
+}
+
 function isList(kind: WidgetKind): boolean {
   return kind === 'events' || kind === 'reminders';
 }

@@ -107,8 +107,11 @@ export const test = base.extend<{
   widgets: WidgetScreens;
   voice: VoiceScreens;
 }>({
-  touchscreen: async ({ page }, provide) =>
-    provide(await Touchscreen.open(page)),
+  // A new DevTools session resets the safe-area override, so this one opens before any hook.
+  touchscreen: [
+    async ({ page }, provide) => provide(await Touchscreen.open(page)),
+    { auto: true },
+  ],
   widgets: ({ app, defaultSettings }, provide) =>
     provide(
       new WidgetScreens(app, i18n.getFixedT(defaultSettings.language ?? 'en')),

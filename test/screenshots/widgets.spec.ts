@@ -42,6 +42,8 @@ describeVariants(({ t, captureScreen }) => {
     await captureScreen(page, 'screensaver-offline');
 
     const { width, height } = page.viewportSize()!;
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
     await page.setViewportSize({ width: height, height: width });
     await captureScreen(page, 'screensaver-rotated');
   });

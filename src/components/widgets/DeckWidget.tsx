@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/design';
 import { useTokens } from '../../hooks/useTokens';
 import type { Size } from '../../types/common';
 import type { DeckWidgetKind } from '../../types/layout';
+import { clamp } from '../../utils/number';
 import DeckClock from './DeckClock';
 import DeckPrayer from './DeckPrayer';
 import DeckStats from './DeckStats';
@@ -31,10 +32,19 @@ const CONTENTS: Record<
 /** The content of a smaller control is scaled down from this size. */
 const MIN_SIZE: Size = { width: 96, height: 78 };
 
+/** The content of a larger control is scaled up from this size. */
+const MAX_SIZE: Size = { width: 170, height: 200 };
+
+function calculateScale({ width, height }: Size): number {
+  const calculateFit = (size: Size) =>
+    Math.min(width / size.width, height / size.height);
+  return clamp(1, calculateFit(MAX_SIZE), calculateFit(MIN_SIZE));
+}
+
 /** The content of a `widget` control. It shows more as the control grows. */
 const DeckWidget = memo(({ kind, width, height }: DeckWidgetProps) => {
   const colors = useTokens().deck.panel;
-  const scale = Math.min(width / MIN_SIZE.width, height / MIN_SIZE.height, 1);
+  const scale = calculateScale({ width, height });
   const Content = CONTENTS[kind];
   return (
     <View

@@ -19,8 +19,14 @@ const ScreensaverFooter = ({ onWake }: ScreensaverFooterProps) => {
   const isShort = isLandscape && !isTablet;
   return (
     <View style={[styles.footer, isShort && styles.shortFooter]}>
-      <AdStrip style={[styles.ad, isTablet && styles.tabletAd]} />
-      <View style={styles.captions}>
+      <AdStrip
+        style={[
+          styles.ad,
+          isTablet && styles.tabletAd,
+          isShort && styles.shortAd,
+        ]}
+      />
+      <View style={[styles.captions, isShort && styles.shortCaptions]}>
         <WidgetText role="button" tone="secondary" size={13} onPress={onWake}>
           {t('widgets.screensaver.wake')}
         </WidgetText>
@@ -40,9 +46,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.small,
   },
-  shortFooter: { flexDirection: 'row-reverse', justifyContent: 'space-around' },
-  ad: { width: '100%', maxWidth: 420, height: 50 },
+  shortFooter: { flexDirection: 'row-reverse' },
+  ad: { width: '100%', height: 50 },
   tabletAd: { maxWidth: 640, height: 64 },
+  shortAd: { width: '70%' },
+  shortCaptions: { flex: 1 },
   captions: { flexShrink: 1, maxWidth: '100%', alignItems: 'center' },
 });
 

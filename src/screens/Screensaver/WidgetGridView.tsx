@@ -2,21 +2,19 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Widget from '../../components/widgets/cards/Widget';
 import { WidgetScaleContext } from '../../components/widgets/WidgetText';
-import { TABLET_MIN_SIDE } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectEnabledWidgetKinds } from '../../store/widgets/selectors';
-import { arrangeWidgets, WIDGET_GAP } from '../../utils/widgetGrid';
+import {
+  arrangeWidgets,
+  calculateWidgetScale,
+  WIDGET_GAP,
+} from '../../utils/widgetGrid';
 
 const WidgetGridView = memo(() => {
   const kinds = useAppSelector(selectEnabledWidgetKinds);
-  const window = useWindowLayout();
   const [size, handleLayout] = useMeasuredSize();
-  const scale = Math.max(
-    Math.min(window.width, window.height) / TABLET_MIN_SIDE,
-    1,
-  );
+  const scale = size ? calculateWidgetScale(size) : 1;
   const columns = size
     ? arrangeWidgets(kinds, {
         width: size.width / scale,

@@ -53,7 +53,10 @@ const WidgetOrderList = ({ footer, onToggle }: WidgetOrderListProps) => {
       }
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
-      onDragBegin={() => setIsDragging(true)}
+      onDragBegin={() => {
+        playHaptic('press');
+        setIsDragging(true);
+      }}
       onPlaceholderIndexChange={() => playHaptic('tick')}
       onDragEnd={({ from, to }) => {
         setIsDragging(false);

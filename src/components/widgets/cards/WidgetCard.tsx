@@ -30,6 +30,10 @@ interface WidgetCardProps extends WidgetProps {
 /** The content height at which a row of details fits below the main value. */
 export const MIN_HEIGHT_WITH_FOOTER = 82;
 
+/** In a narrower card, the age of a value replaces a title that is not short. */
+const MIN_WIDE_CARD_WIDTH = 215;
+const MAX_SHORT_TITLE_LENGTH = 7;
+
 const HEADER_HEIGHT = 16;
 const HEADER_GAP = 6;
 const VERTICAL_PADDING = 12;
@@ -65,6 +69,10 @@ const WidgetCard = ({
   const { colors, tones, isDark } = useTokens();
   const appearance = WIDGET_APPEARANCE[cell.kind];
   const tone = appearance.tone ?? 'secondary';
+  const hasRoomForTitle =
+    updatedAt === undefined ||
+    cell.width >= MIN_WIDE_CARD_WIDTH ||
+    title.length <= MAX_SHORT_TITLE_LENGTH;
   const surface = appearance.tone
     ? tones[appearance.tone].surface
     : colors.input;
@@ -103,9 +111,11 @@ const WidgetCard = ({
           <Icon icon={icon ?? appearance.icon} size={15 * scale} tone={tone} />
         </View>
         <View style={styles.title}>
-          <WidgetText role="heading" variant="section" tone={tone} size={11}>
-            {title}
-          </WidgetText>
+          {hasRoomForTitle && (
+            <WidgetText role="heading" variant="section" tone={tone} size={11}>
+              {title}
+            </WidgetText>
+          )}
         </View>
         {updatedAt !== undefined && (
           <ElapsedLabel timestamp={updatedAt} tone={tone} />

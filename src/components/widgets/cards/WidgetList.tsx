@@ -14,7 +14,9 @@ interface WidgetListProps extends WidgetProps {
 }
 
 const MIN_ROW_HEIGHT = 23;
-const MIN_STACKED_ROW_HEIGHT = 36;
+const MIN_STACKED_ROW_HEIGHT = 34;
+/** A list that is shorter than its card spreads by at most this factor. */
+const MAX_ROW_STRETCH = 1.35;
 const MIN_INLINE_WIDTH = 200;
 
 /** Shows as many of `items` as fit the card. */
@@ -30,18 +32,21 @@ const WidgetList = ({
   }
   const { width, height } = getContentSize(cell);
   const isInline = hasShortLabels || width >= MIN_INLINE_WIDTH;
-  const rowCount = Math.floor(
-    height / (isInline ? MIN_ROW_HEIGHT : MIN_STACKED_ROW_HEIGHT),
+  const minRowHeight = isInline ? MIN_ROW_HEIGHT : MIN_STACKED_ROW_HEIGHT;
+  const visibleItems = items.slice(0, Math.floor(height / minRowHeight));
+  const rowHeight = Math.min(
+    height / visibleItems.length,
+    minRowHeight * MAX_ROW_STRETCH,
   );
   return (
     <View>
-      {items.slice(0, rowCount).map(({ label, value }, index) => (
+      {visibleItems.map(({ label, value }, index) => (
         <View
           key={index}
           accessible
           style={[
             isInline ? styles.inline : styles.stacked,
-            { height: (height / rowCount) * scale },
+            { height: rowHeight * scale },
           ]}
         >
           <WidgetText
