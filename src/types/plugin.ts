@@ -68,11 +68,6 @@ export const PluginsMessageSchema = v.object({
   plugins: v.array(PluginSchema),
 });
 
-export const PluginSourcesSchema = v.object({
-  examples: v.array(PluginSchema),
-  files: v.array(v.object({ path: v.string(), name: v.string() })),
-});
-
 export const PluginReviewSchema = v.object({
   digest: v.string(),
   plugin: PluginSchema,
@@ -85,9 +80,8 @@ export type PluginList = v.InferOutput<typeof PluginListSchema>;
 export type PluginPermission = v.InferOutput<typeof PluginPermissionSchema>;
 export type PluginReview = v.InferOutput<typeof PluginReviewSchema>;
 export type PluginSetting = v.InferOutput<typeof PluginSettingSchema>;
-export type PluginSources = v.InferOutput<typeof PluginSourcesSchema>;
 
 export type PluginSource =
   | { example: string }
-  | { path: string }
+  | { file: string }
   | { url: string };

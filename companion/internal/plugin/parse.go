@@ -64,7 +64,7 @@ func checkShape(encoded json.RawMessage, expected reflect.Type, field string) er
 		return checkListShape(encoded, expected.Elem(), field)
 	case expected.Kind() == reflect.Struct || expected.Kind() == reflect.Map:
 		return checkObjectShape(encoded, expected, field)
-	case json.Unmarshal(encoded, reflect.New(expected).Interface()) != nil:
+	case string(encoded) == "null" || json.Unmarshal(encoded, reflect.New(expected).Interface()) != nil:
 		return newFieldError(field, "must be %s", expectedTypeNames[expected.Kind()])
 	default:
 		return nil

@@ -59,6 +59,7 @@ func TestInvalidManifestNamesTheFieldAtFault(t *testing.T) {
 		"settings[1].default: is not allowed":            replaceText(`"secret": true`, `"secret": true, "default": "x"`),
 		"actions[0].range.max: must be greater":          buildManifest(shortcutPermission, `"range": {"min": 5, "max": 5, "step": 1}, `+saveSteps),
 		"actions[0].range.step: must be":                 buildManifest(shortcutPermission, `"range": {"max": 5}, `+saveSteps),
+		"actions[0].range.min: must be a number":         buildManifest(shortcutPermission, `"range": {"min": null, "max": 5, "step": 1}, `+saveSteps),
 		"actions[0].steps: must have at least one":       buildManifest("", `"steps": []`),
 		"actions[0].steps: must be a list":               buildManifest("", `"steps": {}`),
 		"actions[0].steps: must have at most 20":         buildManifest(textPermission, `"steps": [`+strings.Repeat(`{"text": "x"},`, 20)+`{"text": "x"}]`),
