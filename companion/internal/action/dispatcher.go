@@ -1,6 +1,7 @@
 package action
 
 import (
+	"cmp"
 	"context"
 	"log/slog"
 	"sync"
@@ -15,20 +16,21 @@ type task func(context.Context) error
 
 // dispatcher answers each "action" message of one session with one result.
 type dispatcher struct {
-	engine          *Engine
-	session         *link.Session
-	inputQueue      *queue
-	history         *history
-	holds           holdList
-	concurrentTasks sync.WaitGroup
+	engine            *Engine
+	session           *link.Session
+	inputQueue        *queue
+	queueByKind       map[string]*queue
+	history           *history
+	holds             holdList
+	unfinishedPresses sync.WaitGroup
 }
 
 func attachDispatcher(engine *Engine, session *link.Session, inputQueue *queue) {
-	d := &dispatcher{engine: engine, session: session, inputQueue: inputQueue, history: newHistory()}
+	d := &dispatcher{engine: engine, session: session, inputQueue: inputQueue, queueByKind: map[string]*queue{}, history: newHistory()}
 	session.Handle("action", d.handleAction)
 	session.Handle("cancel", func(message link.Message) { d.history.cancelAction(message.ID) })
 	session.OnClose(d.releaseHolds)
-	session.OnClose(d.concurrentTasks.Wait)
+	session.OnClose(d.unfinishedPresses.Wait)
 }
 
 func (d *dispatcher) handleAction(message link.Message) {
@@ -55,11 +57,23 @@ func (d *dispatcher) handleAction(message link.Message) {
 		complete(err)
 		return
 	}
-	run := func() { complete(perform(ctx)) }
-	if request.bound.class == ClassInput {
-		d.inputQueue.addJob(job{run: run})
-	} else {
-		d.concurrentTasks.Go(run)
+	d.schedulePress(request, func() { complete(perform(ctx)) })
+}
+
+func (d *dispatcher) schedulePress(request press, run func()) {
+	d.unfinishedPresses.Add(1)
+	next := job{run: func() {
+		defer d.unfinishedPresses.Done()
+		run()
+	}}
+	switch kind := request.Action.Kind; {
+	case request.bound.class == ClassInput:
+		d.inputQueue.addJob(next)
+	case request.bound.isOrdered:
+		d.queueByKind[kind] = cmp.Or(d.queueByKind[kind], &queue{})
+		d.queueByKind[kind].addJob(next)
+	default:
+		go next.run()
 	}
 }
 

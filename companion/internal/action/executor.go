@@ -39,6 +39,8 @@ type Release = func() error
 // answers CodeInvalid.
 type Executor[P any] struct {
 	Class Class
+	// IsOrdered makes a deck's presses of this kind run one after another, in any class.
+	IsOrdered bool
 	// Timeout bounds the context of each operation. Zero selects 10 seconds.
 	Timeout time.Duration
 	// Run performs a key press.
@@ -59,6 +61,7 @@ func Register[P any](engine *Engine, kind string, executor Executor[P]) {
 		payload, err := protocol.Decode[P](encoded)
 		return boundAction{
 			class:      executor.Class,
+			isOrdered:  executor.IsOrdered,
 			timeout:    cmp.Or(executor.Timeout, defaultTimeout),
 			operations: boundExecutor[P]{kind: kind, executor: &executor, payload: payload},
 		}, err

@@ -18,8 +18,9 @@ type operations interface {
 
 type boundAction struct {
 	operations
-	class   Class
-	timeout time.Duration
+	class     Class
+	isOrdered bool
+	timeout   time.Duration
 }
 
 type boundExecutor[P any] struct {

@@ -129,6 +129,9 @@ func (c *connection) sendCommand(ctx context.Context, requestType string, data f
 
 // sendRequest returns the response data decoded as T.
 func sendRequest[T any](ctx context.Context, c *connection, requestType string, data fields) (result T, err error) {
+	if err := ctx.Err(); err != nil {
+		return result, err
+	}
 	if c.isCollectionChanging.Load() {
 		return result, errCollectionChanging
 	}

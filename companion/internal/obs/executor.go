@@ -28,7 +28,8 @@ var requestTypeByCommand = map[string]string{
 // RegisterActions adds the "scene" action kind to engine.
 func (c *Client) RegisterActions(engine *action.Engine) {
 	action.Register(engine, "scene", action.Executor[scenePayload]{
-		Run: c.runCommand,
+		IsOrdered: true,
+		Run:       c.runCommand,
 		Adjust: func(ctx context.Context, payload scenePayload, delta int) error {
 			return c.changeVolume(ctx, payload, func(current float64) float64 { return current + float64(delta*positionPerDelta) })
 		},

@@ -33,6 +33,16 @@ func TestSceneIsLiveOnlyOnceOBSConfirmsIt(t *testing.T) {
 	f.requireScenes("Starting", defaultScenes)
 }
 
+func TestScenesThatArriveTogetherGoLiveInOrder(t *testing.T) {
+	f := startConnectedFixture(t)
+	for _, name := range defaultScenes[1:] {
+		f.StartRequest(`{"t":"action","action":{"kind":"scene","payload":{"scene":"` + name + `"}}}`)
+	}
+	for _, name := range defaultScenes[1:] {
+		f.requireScenes(name, defaultScenes)
+	}
+}
+
 func TestAdjacentScenesWrapAround(t *testing.T) {
 	f := startConnectedFixture(t)
 	f.runScene(`{"command":"previousScene"}`)

@@ -4,7 +4,10 @@ import (
 	"cmp"
 	"context"
 	"slices"
+	"time"
 )
+
+const previewPollInterval = 10 * time.Millisecond
 
 // sceneList is the response of GetSceneList. PreviewScene is empty outside studio mode.
 type sceneList struct {
@@ -30,11 +33,16 @@ func (l sceneList) listNames() []string {
 
 // selectScene does what a click in OBS's scene list does, so in studio mode it only changes the preview.
 func selectScene(ctx context.Context, server *connection, list sceneList, name string) error {
-	requestType := "SetCurrentProgramScene"
-	if list.PreviewScene != "" {
-		requestType = "SetCurrentPreviewScene"
+	if list.PreviewScene == "" {
+		return nameMissingResource(server.sendCommand(ctx, "SetCurrentProgramScene", fields{"sceneName": name}), name)
 	}
-	return nameMissingResource(server.sendCommand(ctx, requestType, fields{"sceneName": name}), name)
+	err := server.sendCommand(ctx, "SetCurrentPreviewScene", fields{"sceneName": name})
+	// OBS answers before the preview changes. A transition that followed at once would air the previous one.
+	for err == nil && list.PreviewScene != name {
+		time.Sleep(previewPollInterval)
+		list, err = readSceneList(ctx, server)
+	}
+	return nameMissingResource(err, name)
 }
 
 func selectNamedScene(ctx context.Context, server *connection, name string) error {

@@ -134,6 +134,7 @@ func (k *Keyboard) pressKeycodes(keycodes []xproto.Keycode) (err error) {
 	for _, keycode := range keycodes {
 		k.holderCounts[keycode]++
 		if k.holderCounts[keycode] == 1 {
+			k.spareKeys.recordPress(keycode)
 			err = errors.Join(err, k.display.postInput(xproto.KeyPress, byte(keycode), 0, 0))
 		}
 	}

@@ -9,9 +9,14 @@ import (
 	"github.com/jezek/xgb/xproto"
 )
 
-// spareKeyReuseDelay is the time that an app has to read a spare key's keysym. Apps fetch the keymap
-// when they process the key event, so a key that is remapped sooner types the later character.
-const spareKeyReuseDelay = 150 * time.Millisecond
+const (
+	// spareKeyReuseDelay is the time that an app has to read a spare key's keysym. Apps fetch the keymap
+	// when they process the key event, so a key that is remapped sooner types the later character.
+	spareKeyReuseDelay = 150 * time.Millisecond
+	// remapDelay separates a remapping from any key press before it. On its first key event, Xlib loads
+	// the keymap before it subscribes to changes, and misses one that falls between the two.
+	remapDelay = 50 * time.Millisecond
+)
 
 type spareKey struct {
 	keycode xproto.Keycode
@@ -24,7 +29,8 @@ type spareKey struct {
 type spareKeys struct {
 	connection *xgb.Conn
 	// keys is in order of use, least recent first.
-	keys []spareKey
+	keys        []spareKey
+	lastPressAt time.Time
 }
 
 // claimKeys takes the unused keys of a new keymap and those that it has assigned, and returns the others.
@@ -65,6 +71,24 @@ func (s *spareKeys) assignKey(keysym uint32, holderCounts map[xproto.Keycode]int
 	return assigned.keycode, nil
 }
 
+// countFreeKeys returns how many keysyms can be assigned before the first of them is replaced.
+func (s *spareKeys) countFreeKeys(holderCounts map[xproto.Keycode]int) (freeCount int) {
+	for _, key := range s.keys {
+		if holderCounts[key.keycode] == 0 {
+			freeCount++
+		}
+	}
+	return freeCount
+}
+
+// recordPress notes the key-down of any keycode.
+func (s *spareKeys) recordPress(keycode xproto.Keycode) {
+	s.lastPressAt = time.Now()
+	if index := slices.IndexFunc(s.keys, func(key spareKey) bool { return key.keycode == keycode }); index >= 0 {
+		s.keys[index].usedAt = s.lastPressAt
+	}
+}
+
 // restoreKeys unassigns every key that has no holder.
 func (s *spareKeys) restoreKeys(holderCounts map[xproto.Keycode]int) (err error) {
 	for index, key := range s.keys {
@@ -76,6 +100,7 @@ func (s *spareKeys) restoreKeys(holderCounts map[xproto.Keycode]int) (err error)
 }
 
 func (s *spareKeys) remapKey(key *spareKey, keysym uint32) error {
+	time.Sleep(time.Until(s.lastPressAt.Add(remapDelay)))
 	time.Sleep(time.Until(key.usedAt.Add(spareKeyReuseDelay)))
 	// With one level, the server would turn a capital letter into a pair of lower and upper case.
 	levels := []xproto.Keysym{xproto.Keysym(keysym), xproto.Keysym(keysym)}

@@ -2,6 +2,7 @@ package x11
 
 import (
 	"errors"
+	"slices"
 	"unicode"
 
 	"github.com/jezek/xgb/xproto"
@@ -38,11 +39,23 @@ func (k *Keyboard) typeCharacters(text string) error {
 	if err := k.refreshKeymap(); err != nil {
 		return err
 	}
-	for _, character := range text {
-		keycodes, err := k.resolveCharacter(character)
-		if err != nil {
+	for batch := range slices.Chunk([]rune(text), max(k.spareKeys.countFreeKeys(k.holderCounts), 1)) {
+		if err := k.typeBatch(batch); err != nil {
 			return err
 		}
+	}
+	return nil
+}
+
+// typeBatch assigns all spare keys before it types, so that it waits for remapDelay only once.
+func (k *Keyboard) typeBatch(characters []rune) (err error) {
+	strokes := make([][]xproto.Keycode, len(characters))
+	for index, character := range characters {
+		if strokes[index], err = k.resolveCharacter(character); err != nil {
+			return err
+		}
+	}
+	for _, keycodes := range strokes {
 		if err := errors.Join(k.pressKeycodes(keycodes), k.releaseKeycodes(keycodes)); err != nil {
 			return err
 		}
