@@ -1,6 +1,13 @@
 import { BLACK, WHITE } from '../constants/palette';
 
 const CONTRAST_SEARCH_STEP_COUNT = 50;
+/** The luminance that has the same contrast with black as with white. */
+const MIDDLE_LUMINANCE = Math.sqrt(1.05 * 0.05) - 0.05;
+/** The linear light of each 8-bit sRGB value. */
+const LINEAR_CHANNELS = Array.from({ length: 256 }, (_, channel) => {
+  const value = channel / 255;
+  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+});
 
 /** Returns the red, green and blue channels of a `#rrggbb` color, from 0 to 255. */
 export function parseChannels(color: string): number[] {
@@ -30,10 +37,9 @@ export function applyAlpha(color: string, alpha: number): string {
 }
 
 function calculateLuminance(color: string): number {
-  const [red, green, blue] = parseChannels(color).map(channel => {
-    const value = channel / 255;
-    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-  });
+  const [red, green, blue] = parseChannels(color).map(
+    channel => LINEAR_CHANNELS[channel],
+  );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
@@ -45,7 +51,7 @@ export function calculateContrast(first: string, second: string): number {
 }
 
 export function isDarkColor(color: string): boolean {
-  return calculateContrast(color, WHITE) > calculateContrast(color, BLACK);
+  return calculateLuminance(color) < MIDDLE_LUMINANCE;
 }
 
 /** Returns black or white, whichever contrasts more with `background`. */

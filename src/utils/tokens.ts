@@ -99,22 +99,55 @@ function deriveTone(hue: string, surfaces: Surfaces): Tone {
   };
 }
 
+function deriveHueTones(accent: string, surfaces: Surfaces) {
+  const hues = isDarkColor(surfaces.background)
+    ? TINT_HUES.dark
+    : TINT_HUES.light;
+  const orange = deriveTone(hues.orange, surfaces);
+  return {
+    accent: deriveTone(accent, surfaces),
+    danger: deriveTone(DANGER_HUE, surfaces),
+    warning: orange,
+    blue: deriveTone(hues.blue, surfaces),
+    orange,
+    purple: deriveTone(hues.purple, surfaces),
+    green: deriveTone(hues.green, surfaces),
+    red: deriveTone(hues.red, surfaces),
+  };
+}
+
+/** Text follows the key text, unless that is as dark or as light as the background. */
+function deriveTextColors(
+  keyText: string,
+  { background, input }: Surfaces,
+  tones: Tone[],
+) {
+  const backgrounds = [background, input, ...tones.map(tone => tone.surface)];
+  const hue =
+    isDarkColor(keyText) === isDarkColor(background)
+      ? mixColors(selectContrastingColor(background), background, 0.1)
+      : keyText;
+  const text = ensureContrastOnAll(hue, backgrounds, MIN_PRIMARY_TEXT_CONTRAST);
+  const dimmed = mixColors(text, background, 0.36);
+  return {
+    text,
+    textSecondary: ensureContrastOnAll(dimmed, backgrounds, MIN_TEXT_CONTRAST),
+  };
+}
+
 /** Derives every color of the app from the four colors of `theme`. */
 export function deriveTokens(theme: Theme): Tokens {
-  const surfaces = deriveSurfaces(theme.colors.bg);
+  const { bg, keyText, accent } = theme.colors;
+  const surfaces = deriveSurfaces(bg);
   const { background, input } = surfaces;
   const isDark = isDarkColor(background);
   const contrasting = selectContrastingColor(background);
-  const textHue =
-    isDarkColor(theme.colors.keyText) === isDark
-      ? mixColors(contrasting, background, 0.1)
-      : theme.colors.keyText;
-  const text = ensureContrastOnAll(
-    textHue,
-    [background, input],
-    MIN_PRIMARY_TEXT_CONTRAST,
+  const tones = deriveHueTones(accent, surfaces);
+  const { text, textSecondary } = deriveTextColors(
+    keyText,
+    surfaces,
+    Object.values(tones),
   );
-  const hues = isDark ? TINT_HUES.dark : TINT_HUES.light;
   const inputBorder = mixColors(background, contrasting, 0.165);
 
   return {
@@ -127,29 +160,18 @@ export function deriveTokens(theme: Theme): Tokens {
       track: mixColors(background, contrasting, 0.23),
       thumb: WHITE,
       text,
-      textSecondary: ensureContrastOnAll(
-        mixColors(text, background, 0.36),
-        [background, input],
-        MIN_TEXT_CONTRAST,
-      ),
+      textSecondary,
       backdrop: applyAlpha(BLACK, isDark ? 0.65 : 0.4),
       shadow: applyAlpha(BLACK, isDark ? 0.4 : 0.16),
     },
     tones: {
-      accent: deriveTone(theme.colors.accent, surfaces),
-      danger: deriveTone(DANGER_HUE, surfaces),
-      warning: deriveTone(hues.orange, surfaces),
+      ...tones,
       neutral: {
         foreground: text,
         surface: isDark ? input : background,
         border: inputBorder,
         onForeground: selectContrastingColor(text),
       },
-      blue: deriveTone(hues.blue, surfaces),
-      orange: deriveTone(hues.orange, surfaces),
-      purple: deriveTone(hues.purple, surfaces),
-      green: deriveTone(hues.green, surfaces),
-      red: deriveTone(hues.red, surfaces),
     },
     deck: deriveDeckTokens(theme),
   };

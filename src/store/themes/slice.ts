@@ -1,19 +1,34 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Theme } from '../../types/theme';
+import { createAction, createReducer } from '@reduxjs/toolkit';
+import type { Theme, ThemeRecord, ThemeRevision } from '../../types/theme';
 
-const initialState: Record<string, Theme> = {};
+/** Saves each record that has a design, and deletes each that has none. */
+export const storeThemeRecords = createAction<ThemeRecord[]>(
+  'themes/storeThemeRecords',
+);
 
-export const themesSlice = createSlice({
-  name: 'themes',
-  initialState,
-  reducers: {
-    saveTheme(themes, { payload }: PayloadAction<Theme>) {
-      themes[payload.id] = payload;
-    },
-    deleteTheme(themes, { payload: id }: PayloadAction<string>) {
-      delete themes[id];
-    },
-  },
-});
+export const themesReducer = createReducer<Record<string, Theme>>({}, builder =>
+  builder.addCase(storeThemeRecords, (themes, { payload }) => {
+    for (const { design, ...revision } of payload) {
+      if (design) {
+        themes[revision.id] = { ...revision, ...design, builtIn: false };
+      } else {
+        delete themes[revision.id];
+      }
+    }
+  }),
+);
 
-export const { saveTheme, deleteTheme } = themesSlice.actions;
+/** Tombstones, which carry a deletion to every computer that the device connects to. */
+export const deletedThemesReducer = createReducer<
+  Record<string, ThemeRevision>
+>({}, builder =>
+  builder.addCase(storeThemeRecords, (deletedThemes, { payload }) => {
+    for (const { design, ...revision } of payload) {
+      if (design) {
+        delete deletedThemes[revision.id];
+      } else {
+        deletedThemes[revision.id] = revision;
+      }
+    }
+  }),
+);

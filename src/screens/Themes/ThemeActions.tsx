@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import Copy from 'lucide-react-native/icons/copy';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import IconButton from '../../components/IconButton';
+import type { ThemeCommandName } from './useThemeCommands';
+
+interface ThemeActionsProps {
+  isBuiltIn: boolean;
+  isActive: boolean;
+  onCommand(name: ThemeCommandName): void;
+}
+
+const ThemeActions = ({
+  isBuiltIn,
+  isActive,
+  onCommand,
+}: ThemeActionsProps) => {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.actions}>
+      {!isBuiltIn && (
+        <>
+          <IconButton
+            icon={Trash2}
+            tone="danger"
+            label={t('common.delete')}
+            onPress={() => onCommand('deleteTheme')}
+          />
+          <IconButton
+            icon={Copy}
+            label={t('common.duplicate')}
+            onPress={() => onCommand('editCopy')}
+          />
+        </>
+      )}
+      <View style={styles.buttons}>
+        <ButtonRow>
+          <Button
+            variant="outlined"
+            label={t(isBuiltIn ? 'themes.customize' : 'common.edit')}
+            onPress={() => onCommand(isBuiltIn ? 'editCopy' : 'editTheme')}
+          />
+          <Button
+            label={t(isActive ? 'themes.inUse' : 'themes.apply')}
+            isDisabled={isActive}
+            onPress={() => onCommand('applyTheme')}
+          />
+        </ButtonRow>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  buttons: { flex: 1 },
+});
+
+export default ThemeActions;

@@ -1,0 +1,41 @@
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
+import type { Unsubscribe } from '../../types/common';
+import { observeState } from '../observeState';
+import type { ListenerContext } from '../types';
+import {
+  selectBackupContent,
+  selectBackupStatus,
+  type BackupStatus,
+} from './selectors';
+import { setBackedUpPairingId } from './slice';
+import { backUpDevice } from './thunks';
+
+const MIN_IDLE_MS = 2 * SECOND_MS;
+const UPLOAD_DELAYS_MS: Partial<Record<BackupStatus, number>> = {
+  pending: 3 * SECOND_MS,
+  failed: MINUTE_MS,
+};
+
+/** Backs up after each change, while the deck is not in use. */
+export function startListeners({ store }: ListenerContext): Unsubscribe[] {
+  const loadedContent = selectBackupContent(store.getState());
+  let uploadTimer: ReturnType<typeof setTimeout> | undefined;
+  return [
+    observeState(store, selectBackupContent, content => {
+      if (content !== loadedContent) {
+        store.dispatch(setBackedUpPairingId(null));
+      }
+    }),
+    observeState(store, selectBackupStatus, status => {
+      clearTimeout(uploadTimer);
+      const delayMs = UPLOAD_DELAYS_MS[status];
+      if (delayMs !== undefined) {
+        uploadTimer = setTimeout(
+          () => store.dispatch(backUpDevice(MIN_IDLE_MS)),
+          delayMs,
+        );
+      }
+    }),
+    () => clearTimeout(uploadTimer),
+  ];
+}
