@@ -7,7 +7,7 @@ const host = process.env.DEV_HOST ?? '127.0.0.1';
 console.log(`
 App preview        http://127.0.0.1:8081/assets/dev/public/index.html
 Stand-in computer  http://127.0.0.1:47811
-Server             http://127.0.0.1:8080
+Server             http://127.0.0.1:8080/dev  (sign-in codes and test logins)
 `);
 
 const { result } = concurrently([

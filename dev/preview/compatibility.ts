@@ -17,7 +17,8 @@ document.addEventListener(
     if (
       target instanceof HTMLDivElement &&
       getComputedStyle(target).overflow === 'hidden' &&
-      target.querySelector('input:focus, textarea:focus')
+      // A list with drag handles scrolls itself during a drag.
+      !target.querySelector('[data-testid="drag-handle"]')
     ) {
       target.scrollTop = 0;
     }
