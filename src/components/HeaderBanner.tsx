@@ -101,13 +101,13 @@ const styles = StyleSheet.create({
   },
   narrow: {
     gap: SPACING.tight,
-    paddingHorizontal: 1,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.card,
   },
   rowMessage: { flex: 1, alignItems: 'flex-start' },
   columnMessage: { alignSelf: 'stretch' },
   centeredText: { textAlign: 'center' },
-  narrowText: { fontSize: 10.5 },
+  narrowText: { fontSize: 10, letterSpacing: -0.2 },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

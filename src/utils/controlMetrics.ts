@@ -6,11 +6,23 @@ import { clamp } from './number';
 export const MIN_DETAILED_SIDE = 30;
 export const LINE_HEIGHT_RATIO = 1.22;
 
-const MIN_FONT_SIZE = 8;
+const MIN_FONT_SIZE = 7;
 const MAX_CORNER_RADIUS = 26;
 const MIN_HINT_HEIGHT = 84;
 const MIN_HINT_WIDTH = 64;
 const MIN_STACKED_HEIGHT = 40;
+/** The fraction of a key's side that its content can use. */
+const USABLE_RATIOS = {
+  square: 0.96,
+  rounded: 0.96,
+  keycap: 0.87,
+  round: 0.82,
+};
+
+const NARROW_CHARACTERS = " fijlrtI1.,:;'!/()";
+const WIDE_CHARACTERS = 'mwMW%@';
+/** Arrows, key symbols and East Asian scripts follow this code point. */
+const FIRST_FULL_WIDTH_CHARACTER = '\u2190';
 
 export interface KeyMetrics {
   /** The width available to the label and the hint. */
@@ -44,35 +56,62 @@ export function calculateKeySize(
     : { width, height };
 }
 
-/** Returns the mean character width as a fraction of the font size. */
-function getCharacterWidth(font: Theme['font']): number {
-  if (font === 'Barlow') {
-    return 0.48;
+function estimateCharacterWidth(character: string): number {
+  if (NARROW_CHARACTERS.includes(character)) {
+    return 0.36;
   }
-  return font === 'JetBrains Mono' ? 0.61 : 0.58;
+  if (
+    WIDE_CHARACTERS.includes(character) ||
+    character >= FIRST_FULL_WIDTH_CHARACTER
+  ) {
+    return 0.98;
+  }
+  return character === character.toLowerCase() ? 0.63 : 0.72;
 }
 
-/** Returns the largest font size, up to `preferredSize`, at which `characterCount` characters fit `width`. */
+/** Returns the width of `text` in multiples of the font size. Measuring it would cost a second layout pass. */
+function estimateTextWidth(font: Theme['font'], text: string): number {
+  if (font === 'JetBrains Mono') {
+    return text.length * 0.65;
+  }
+  const width = [...text].reduce(
+    (sum, character) => sum + estimateCharacterWidth(character),
+    0,
+  );
+  return font === 'Barlow' ? width * 0.84 : width;
+}
+
+/** Returns the largest font size, up to `preferredSize`, at which `text` fits `width` on one line. */
 export function fitFontSize(
   font: Theme['font'],
-  characterCount: number,
+  text: string,
   width: number,
   preferredSize: number,
 ): number {
-  const fittingSize = width / (characterCount * getCharacterWidth(font));
+  const fittingSize = width / estimateTextWidth(font, text);
   return Math.min(Math.max(fittingSize, MIN_FONT_SIZE), preferredSize);
 }
 
 export function calculateLabelSize(cellSide: number): number {
-  return clamp(7.5 + cellSide * 0.06, MIN_FONT_SIZE, 14);
+  return clamp(
+    Math.min(7.5 + cellSide * 0.06, cellSide * 0.23),
+    MIN_FONT_SIZE,
+    14,
+  );
 }
 
-/** Returns the length of the longer line when `label` breaks at its best space. */
-function measureLongerLine(label: string): number {
-  const lengths = [...label.matchAll(/ /g)].map(({ index }) =>
-    Math.max(index, label.length - index - 1),
-  );
-  return Math.min(label.length, ...lengths);
+/** Returns the longer line when `label` breaks at the space nearest its middle. */
+function findLongerLine(label: string): string {
+  return [...label.matchAll(/ /g)]
+    .map(({ index }) =>
+      index * 2 >= label.length
+        ? label.slice(0, index)
+        : label.slice(index + 1),
+    )
+    .reduce(
+      (shortest, line) => (line.length < shortest.length ? line : shortest),
+      label,
+    );
 }
 
 export function calculateKeyMetrics(
@@ -82,13 +121,7 @@ export function calculateKeyMetrics(
   hasIcon: boolean,
 ): KeyMetrics {
   const side = Math.min(width, height);
-  const widthRatios = {
-    square: 0.94,
-    rounded: 0.92,
-    keycap: 0.86,
-    round: 0.84,
-  };
-  const textWidth = width * widthRatios[shape] - 2;
+  const textWidth = width * USABLE_RATIOS[shape] - 2;
   const isIconOnly = hasIcon && (label === '' || height < MIN_STACKED_HEIGHT);
   if (side < MIN_DETAILED_SIDE || isIconOnly) {
     const iconSize = Math.min(side * 0.54, 56);
@@ -103,34 +136,27 @@ export function calculateKeyMetrics(
   }
 
   const preferredSize = calculateLabelSize(side) * (hasIcon ? 1 : 1.2);
-  const singleLineSize = fitFontSize(
-    font,
-    label.length,
-    textWidth,
-    preferredSize,
-  );
   const isWrapped =
-    singleLineSize < preferredSize * 0.88 && label.includes(' ');
-  const isCrowded = isWrapped && hasIcon && height < MIN_HINT_HEIGHT;
-  const fontSize = isWrapped
-    ? fitFontSize(
-        font,
-        measureLongerLine(label),
-        textWidth,
-        preferredSize * (isCrowded ? 0.92 : 1),
-      )
-    : singleLineSize;
+    label.includes(' ') &&
+    fitFontSize(font, label, textWidth, preferredSize) < preferredSize * 0.86;
   const hasHint =
-    height >= MIN_HINT_HEIGHT * (shape === 'round' ? 1.2 : 1) &&
+    height * USABLE_RATIOS[shape] >=
+      MIN_HINT_HEIGHT + (isWrapped ? preferredSize : 0) &&
     width >= MIN_HINT_WIDTH;
+  // Two lines below an icon are tight on a short key.
+  const shrinkage = isWrapped && hasIcon && !hasHint ? 0.88 : 1;
+  const longestLine = isWrapped ? findLongerLine(label) : label;
   return {
     textWidth,
-    iconSize: Math.round(
-      clamp(10 + side * 0.22, 16, 48) * (isCrowded ? 0.86 : 1),
+    iconSize: Math.round(clamp(10 + side * 0.22, 16, 56) * shrinkage),
+    fontSize: fitFontSize(
+      font,
+      longestLine,
+      textWidth,
+      preferredSize * shrinkage,
     ),
-    fontSize,
     hintFontSize: hasHint ? clamp(preferredSize - 2, 10, 12) : 0,
     lineCount: isWrapped ? 2 : 1,
-    gap: clamp(height * (isCrowded ? 0.03 : 0.06), 1, 10),
+    gap: clamp(height * (shrinkage < 1 ? 0.03 : 0.06), 1, 10),
   };
 }

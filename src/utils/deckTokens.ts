@@ -13,8 +13,10 @@ import {
   applyAlpha,
   calculateContrast,
   ensureContrast,
+  formatChannels,
   isDarkColor,
   mixColors,
+  parseChannels,
   selectContrastingColor,
 } from './color';
 
@@ -64,6 +66,8 @@ const GLASS_OPACITY = 0.62;
 /** Glass on a background of the opposite lightness must be denser for its text to stay readable. */
 const DENSE_GLASS_OPACITY = 0.9;
 const MIN_GRADIENT_CONTRAST = 9;
+/** Text whose channels differ by more than this gives its theme a color, which tints would clash with. */
+const MAX_NEUTRAL_CHROMA = 60;
 
 /** Returns `preferred` if it is readable on `background`, else a readable neutral color. */
 function selectTextColor(preferred: string, background: string): string {
@@ -88,6 +92,18 @@ function selectFillOpacity({ colors, material }: Theme): number {
     : DENSE_GLASS_OPACITY;
 }
 
+/** Squaring a light color darkens it without turning it grey. */
+function deriveEdgeColor(base: string, background: string): string {
+  if (isDarkColor(base)) {
+    return mixColors(base, BLACK, 0.42);
+  }
+  const hue = isDarkColor(background) ? base : mixColors(base, background, 0.6);
+  const squared = formatChannels(
+    parseChannels(hue).map(channel => channel ** 2 / 255),
+  );
+  return mixColors(squared, BLACK, 0.14);
+}
+
 function deriveFace(theme: Theme, color: string, highlightHue: string): Face {
   const opacity = selectFillOpacity(theme);
   const base = mixColors(theme.colors.bg, color, opacity);
@@ -104,9 +120,7 @@ function deriveFace(theme: Theme, color: string, highlightHue: string): Face {
     border: isGlass
       ? applyAlpha(WHITE, whiteAlpha * 6)
       : mixColors(base, text, theme.shape === 'square' ? 0.2 : 0.11),
-    edge: isDarkColor(base)
-      ? mixColors(base, BLACK, 0.42)
-      : mixColors(mixColors(base, theme.colors.bg, 0.3), BLACK, 0.22),
+    edge: deriveEdgeColor(base, theme.colors.bg),
     text,
     hint: deriveHintColor(text, base),
     highlight: ensureContrast(highlightHue, base, MIN_GRAPHIC_CONTRAST),
@@ -124,8 +138,13 @@ function deriveLitFace(theme: Theme, hue: string): Face {
 
 function deriveTints({ base, text }: Face): Record<Tint, string> {
   const hues = isDarkColor(base) ? TINT_HUES.dark : TINT_HUES.light;
+  const channels = parseChannels(text);
+  const isNeutral =
+    Math.max(...channels) - Math.min(...channels) <= MAX_NEUTRAL_CHROMA;
   const selectTint = (hue: string) =>
-    calculateContrast(hue, base) >= MIN_GRAPHIC_CONTRAST ? hue : text;
+    isNeutral && calculateContrast(hue, base) >= MIN_GRAPHIC_CONTRAST
+      ? hue
+      : text;
   return {
     blue: selectTint(hues.blue),
     orange: selectTint(hues.orange),

@@ -57,6 +57,19 @@ test('a knob works again after a reconnection', async ({
   await expect.poll(() => computer.listEvents('shortcut')).toEqual([']']);
 });
 
+test('a computer that no longer knows this device leads to pairing', async ({
+  app,
+  deck,
+  page,
+  computer,
+}) => {
+  await app.launchPaired();
+  await deck.restartWithRefusal('unknownPairing');
+  await app.getButton('Pair again').click();
+
+  await expect(page.getByRole('button', { name: computer.name })).toBeVisible();
+});
+
 test('a pinned layout stays while another app is in front, until it is unpinned', async ({
   app,
   computer,

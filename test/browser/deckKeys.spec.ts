@@ -205,3 +205,15 @@ test('a scene key is highlighted only after the computer confirms it', async ({
   await expect(screen).toHaveAttribute('aria-selected', 'true');
   await expect(camera).toHaveAttribute('aria-selected', 'false');
 });
+
+test('a key does not stay lit after a quick double tap', async ({
+  deck,
+  page,
+}) => {
+  const [key] = await deck.showControls([CONTROLS.pressKey]);
+  const glow = key.getByTestId('key-glow');
+  await key.dblclick();
+  await page.waitForTimeout(100);
+
+  await expect(glow).toHaveCSS('opacity', '0');
+});

@@ -1,3 +1,4 @@
+import type { Refusal } from '../../src/types/handshake';
 import type { Control } from '../../src/types/layout';
 import { buildFrontLayout } from '../deckLayouts';
 import { test as base, expect } from './fixtures';
@@ -27,6 +28,20 @@ class Deck {
     await locators[0].click({ trial: true });
     await this.app.page.evaluate(() => (window.fakeDevice.hapticEffects = []));
     return locators;
+  }
+
+  /** Restarts the app against a computer that refuses each handshake, or never answers if `refusal` is null. */
+  async restartWithRefusal(refusal: Refusal | null) {
+    const { page } = this.app;
+    await page.routeWebSocket(`ws://${this.computer.linkAddress}/`, socket =>
+      socket.onMessage(
+        () =>
+          refusal &&
+          socket.send(JSON.stringify({ t: 'error', error: refusal })),
+      ),
+    );
+    await page.reload();
+    await page.getByRole('alert').waitFor();
   }
 
   getSlider(name: string) {

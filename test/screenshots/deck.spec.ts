@@ -65,6 +65,25 @@ describeVariants(({ t, captureScreen }) => {
     await app.waitUntilConnected();
     await captureScreen(page, 'deck-empty');
   });
+
+  test('deck with a held confirm key', async ({ app, page, touchscreen }) => {
+    await app.launchPaired({ layouts: [buildShowcaseLayout()] });
+    await app.getButton('Leave').click();
+    await touchscreen.press(app.getButton('Leave'));
+    await captureScreen(page, 'deck-confirm');
+  });
+
+  test('deck that cannot connect', async ({ app, deck, page }) => {
+    await app.launchPaired();
+    for (const [refusal, name] of [
+      [null, 'deck-connecting'],
+      ['unknownPairing', 'deck-unpaired'],
+      ['unsupportedVersion', 'deck-outdated'],
+    ] as const) {
+      await deck.restartWithRefusal(refusal);
+      await captureScreen(page, name);
+    }
+  });
 });
 
 /** A built-in theme for each shape and material that the variants lack. */

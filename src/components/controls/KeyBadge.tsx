@@ -22,8 +22,11 @@ const MIN_LIVE_LABEL_WIDTH = 104;
 const KeyBadge = ({ kind, face, outline }: KeyBadgeProps) => {
   const { t } = useTranslation();
   const { theme, deck } = useTokens();
-  const size = clamp(Math.min(outline.width, outline.height) * 0.16, 10, 16);
-  const inset = theme.shape === 'keycap' ? 3 : 3 + outline.borderRadius * 0.24;
+  const size = clamp(Math.min(outline.width, outline.height) * 0.17, 7, 16);
+  const inset =
+    theme.shape === 'keycap'
+      ? size * 0.2
+      : (size + outline.borderRadius) * 0.22;
 
   function renderContent() {
     if (kind === 'running') {

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { INTERFACE_FONT } from '../../constants/fonts';
 import { useTokens } from '../../hooks/useTokens';
 import {
   calculateKeyMetrics,
@@ -10,6 +9,7 @@ import Icon from '../Icon';
 import ControlText from './ControlText';
 import type { KeyAppearance } from './keyAppearance';
 import KeyBadge from './KeyBadge';
+import KeyHint from './KeyHint';
 import KeySurface, { type KeyOutline } from './KeySurface';
 
 interface KeyFaceProps {
@@ -68,17 +68,13 @@ const KeyFace = ({ appearance, outline }: KeyFaceProps) => {
           {label}
         </ControlText>
       )}
-      {hint !== undefined && hintSize > 0 && (
-        <View style={{ marginTop: gap / 2 }}>
-          <ControlText
-            color={face.hint}
-            fontSize={hintSize}
-            fontFamily={INTERFACE_FONT.regular}
-            maxWidth={textWidth}
-          >
-            {hint}
-          </ControlText>
-        </View>
+      {hintSize > 0 && (
+        <KeyHint
+          hint={hint}
+          color={face.hint}
+          fontSize={hintSize}
+          maxWidth={textWidth}
+        />
       )}
       {badge && isDetailed && (
         <KeyBadge kind={badge} face={face} outline={outline} />

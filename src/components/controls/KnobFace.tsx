@@ -16,7 +16,7 @@ import KnobIcon from './KnobIcon';
 import type { KnobLayout } from './knobLayout';
 import KnobPointer from './KnobPointer';
 import KnobTicks from './KnobTicks';
-import { DETENT_SPRING, RELEASE_FADE } from './motion';
+import { DETENT_SPRING, READOUT_FADE_MS } from './motion';
 import Readout from './Readout';
 import { getUnitSuffix } from './readoutFormat';
 import StepPulse from './StepPulse';
@@ -56,8 +56,8 @@ const KnobFace = memo(
     const iconStyle = useAnimatedStyle(() => ({
       opacity:
         isTouched.get() && stepIndex.get() !== 0
-          ? 0
-          : withDelay(RELEASE_FADE.duration, withTiming(1)),
+          ? withTiming(0, { duration: 0 })
+          : withDelay(READOUT_FADE_MS, withTiming(1)),
     }));
 
     return (

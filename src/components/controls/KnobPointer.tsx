@@ -14,8 +14,8 @@ const KnobPointer = ({ capDiameter, color }: KnobPointerProps) => {
         styles.pointer,
         {
           width,
-          height: capDiameter * 0.13,
-          marginTop: capDiameter * 0.075,
+          height: capDiameter * 0.115,
+          marginTop: capDiameter * 0.07,
           borderRadius: width / 2,
           backgroundColor: color,
         },

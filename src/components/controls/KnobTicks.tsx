@@ -1,13 +1,12 @@
 import Animated, {
   useAnimatedProps,
   useDerivedValue,
-  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { joinTickPaths, joinValueTicks } from '../../utils/dialTicks';
 import { clamp } from '../../utils/number';
-import { RELEASE_FADE } from './motion';
+import { createFade, READOUT_FADE_MS } from './motion';
 import type { Stepper } from './useStepper';
 
 interface KnobTicksProps {
@@ -33,7 +32,7 @@ const KnobTicks = ({
   opacity = 1,
 }: KnobTicksProps) => {
   const visibility = useDerivedValue(() =>
-    (scale ? isKnown : isTouched).get() ? 1 : withTiming(0, RELEASE_FADE),
+    createFade((scale ? isKnown : isTouched).get(), READOUT_FADE_MS),
   );
   const animatedProps = useAnimatedProps(() => {
     const index = stepIndex.get();

@@ -1,11 +1,9 @@
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { Size } from '../../types/common';
 import { applyAlpha } from '../../utils/color';
 import { clamp } from '../../utils/number';
+import { createFade, GLOW_FADE_MS } from './motion';
 import StepPulse from './StepPulse';
 import type { PadTouch } from './usePadHandlers';
 
@@ -28,7 +26,7 @@ const PadCursor = ({
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y } = drag.get().point;
     return {
-      opacity: isTouched.get() ? 1 : withTiming(0),
+      opacity: createFade(isTouched.get(), GLOW_FADE_MS),
       transform: [
         { translateX: clamp(x, -maxX, maxX) },
         { translateY: clamp(y, -maxY, maxY) },

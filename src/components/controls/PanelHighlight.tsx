@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import { useTokens } from '../../hooks/useTokens';
 import { calculateCornerRadius } from '../../utils/controlMetrics';
 import { getCellSide, type ControlFrameProps } from './controlProps';
+import { createFade, GLOW_FADE_MS } from './motion';
 
 interface PanelHighlightProps {
   frame: ControlFrameProps;
@@ -18,14 +18,18 @@ const PanelHighlight = ({ frame, isTouched }: PanelHighlightProps) => {
   const { theme, deck } = useTokens();
   const borderRadius = calculateCornerRadius(theme.shape, getCellSide(frame));
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: isTouched.get() ? 1 : withTiming(0),
+    opacity: createFade(isTouched.get(), GLOW_FADE_MS),
   }));
   return (
     <Animated.View
       style={[
-        StyleSheet.absoluteFill,
         styles.outline,
-        { borderRadius, borderColor: deck.panel.highlight },
+        {
+          width: frame.width,
+          height: frame.height,
+          borderRadius,
+          borderColor: deck.panel.highlight,
+        },
         animatedStyle,
       ]}
     />
@@ -33,7 +37,7 @@ const PanelHighlight = ({ frame, isTouched }: PanelHighlightProps) => {
 };
 
 const styles = StyleSheet.create({
-  outline: { borderWidth: 1.5 },
+  outline: { position: 'absolute', borderWidth: 1.5 },
 });
 
 export default PanelHighlight;

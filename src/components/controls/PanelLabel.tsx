@@ -21,7 +21,7 @@ const PanelLabel = ({ frame, maxWidth, children }: PanelLabelProps) => {
       <View style={[styles.label, { height: labelHeight }]}>
         <ControlText
           color={deck.panel.text}
-          fontSize={fitFontSize(theme.font, children.length, width, labelSize)}
+          fontSize={fitFontSize(theme.font, children, width, labelSize)}
           maxWidth={width}
         >
           {children}

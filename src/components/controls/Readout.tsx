@@ -3,11 +3,10 @@ import { StyleSheet, TextInput } from 'react-native';
 import Animated, {
   useAnimatedProps,
   useAnimatedStyle,
-  withTiming,
 } from 'react-native-reanimated';
 import { useTokens } from '../../hooks/useTokens';
 import { formatStep } from '../../utils/stepScale';
-import { RELEASE_FADE } from './motion';
+import { createFade, READOUT_FADE_MS } from './motion';
 import type { Stepper } from './useStepper';
 
 interface ReadoutProps {
@@ -45,7 +44,7 @@ const Readout = memo(
       return { text, defaultValue: text };
     });
     const animatedStyle = useAnimatedStyle(() => ({
-      opacity: scale || isTouched.get() ? 1 : withTiming(0, RELEASE_FADE),
+      opacity: createFade(scale !== null || isTouched.get(), READOUT_FADE_MS),
     }));
     return (
       <Animated.View aria-hidden style={animatedStyle}>

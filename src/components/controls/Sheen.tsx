@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRuntime } from '../../hooks/useRuntime';
 
@@ -10,7 +11,7 @@ const START = { x: 0.3, y: 0 };
 const END = { x: 0.7, y: 1 };
 
 /** Fills its parent with a gradient, lit from the top left like every control. */
-const Sheen = ({ colors, borderRadius }: SheenProps) => {
+const Sheen = memo(({ colors, borderRadius }: SheenProps) => {
   const { Gradient } = useRuntime().services;
   return (
     <Gradient
@@ -20,6 +21,6 @@ const Sheen = ({ colors, borderRadius }: SheenProps) => {
       style={[StyleSheet.absoluteFill, { borderRadius }]}
     />
   );
-};
+});
 
 export default Sheen;

@@ -24,24 +24,25 @@ const TouchTarget = ({
       aria-disabled={isDisabled}
       testID={`control-${control.id}`}
       {...accessibilityProps}
-      style={{
-        width: width + touchMargin * 2,
-        height: height + touchMargin * 2,
-        margin: -touchMargin,
-        padding: touchMargin,
-      }}
+      style={[
+        styles.target,
+        {
+          width: width + touchMargin * 2,
+          height: height + touchMargin * 2,
+          margin: -touchMargin,
+        },
+      ]}
     >
-      <View style={styles.content}>{children}</View>
+      {children}
     </View>
   </GestureDetector>
 );
 
 const styles = StyleSheet.create({
-  content: {
-    flex: 1,
+  target: {
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-only',
   },
 });
 

@@ -37,12 +37,18 @@ export interface KeyAppearance {
   badge?: BadgeKind;
 }
 
-function formatShortcutHint(t: TFunction, { action, behavior }: Control) {
+function formatHint(t: TFunction, { action, behavior, label }: Control) {
+  if (behavior === 'confirm') {
+    return t('deck.hint.confirm');
+  }
   if (action?.kind !== 'shortcut' || !('keys' in action.payload)) {
     return undefined;
   }
   const shortcut = formatShortcut(action.payload.keys);
-  return behavior === 'hold' ? t('deck.hint.hold', { shortcut }) : shortcut;
+  if (behavior === 'hold') {
+    return t('deck.hint.hold', { shortcut });
+  }
+  return shortcut === label ? undefined : shortcut;
 }
 
 function selectFaceName({ action }: Control, { state, runStatus }: KeyStatus) {
@@ -94,7 +100,7 @@ export function describeKey(
     return {
       faceName: selectFaceName(control, status),
       label,
-      hint: formatShortcutHint(t, control),
+      hint: formatHint(t, control),
       icon,
       tint: control.tint,
       badge: selectBadge(status),

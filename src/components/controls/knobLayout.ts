@@ -25,7 +25,11 @@ export function calculateKnobLayout(
   scale: StepScale | null,
 ): KnobLayout {
   const { content, labelHeight } = calculatePanelLayout(frame);
-  const diameter = Math.min(content.width * 0.94, content.height, MAX_DIAMETER);
+  const diameter = Math.min(
+    content.width * 0.94,
+    content.height * 0.96,
+    MAX_DIAMETER,
+  );
   const capDiameter = diameter * CAP_RATIO;
   const tickWidth = clamp(diameter * 0.019, 1, 4);
   return {
@@ -35,6 +39,6 @@ export function calculateKnobLayout(
     margin: Math.min((content.height - diameter) / 2, diameter * 0.05),
     tickPaths: createTickPaths((diameter - tickWidth) / 2, scale !== null),
     tickWidth,
-    readoutSize: (capDiameter * 0.92) / (measureReadoutLength(scale) + 1),
+    readoutSize: (capDiameter * 0.88) / (measureReadoutLength(scale) + 1),
   };
 }

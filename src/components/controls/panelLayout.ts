@@ -21,7 +21,11 @@ interface PanelLayout {
 /** Divides the panel of a knob, slider or pad between its content and its label. */
 export function calculatePanelLayout(frame: ControlFrameProps): PanelLayout {
   const { width, height } = frame;
-  const padding = clamp(getCellSide(frame) * 0.09, 1, 12);
+  const padding = clamp(
+    Math.min(getCellSide(frame) * 0.09, height * 0.055),
+    1,
+    12,
+  );
   const hasLabel = width >= MIN_DETAILED_SIDE && height >= MIN_LABELED_HEIGHT;
   const labelSize = hasLabel ? calculateLabelSize(getCellSide(frame)) : 0;
   const labelHeight = hasLabel ? labelSize * LINE_HEIGHT_RATIO + padding : 0;

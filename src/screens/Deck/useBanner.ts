@@ -45,7 +45,7 @@ function useConnectionBanner(): BannerContent | null {
   switch (connection.failure) {
     case 'unknownPairing':
       return {
-        tone: 'danger',
+        tone: 'red',
         icon: Unlink,
         message: t('deck.unknownPairing', { name }),
         action: {
@@ -55,7 +55,7 @@ function useConnectionBanner(): BannerContent | null {
       };
     case 'unsupportedVersion':
       return {
-        tone: 'danger',
+        tone: 'red',
         icon: RefreshCw,
         message: t('deck.unsupportedVersion', { name }),
         action: retry,
@@ -82,7 +82,7 @@ function useMessageBanner(): BannerContent | null {
       return null;
     case 'failure':
       return {
-        tone: 'danger',
+        tone: 'red',
         icon: CircleAlert,
         message: describeFailure(t, message.failure),
       };
