@@ -14,6 +14,7 @@ import {
 import { FULLSCREEN_AD_CLOSE_DELAY_SECONDS } from '../../constants/entitlement';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useCountdown } from '../../hooks/useCountdown';
+import { useIsRightToLeft } from '../../hooks/useIsRightToLeft';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { FullscreenCreative } from '../../services/commerce';
 import Button from '../Button';
@@ -36,6 +37,8 @@ const FullscreenCreativeView = ({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  // A modal is outside the view that sets the app's direction.
+  const direction = useIsRightToLeft() ? 'rtl' : 'ltr';
   const { activity, services } = useRuntime();
   const [isMuted, setIsMuted] = useState(true);
   const secondsLeft = useCountdown(FULLSCREEN_AD_CLOSE_DELAY_SECONDS);
@@ -62,6 +65,7 @@ const FullscreenCreativeView = ({
         style={[
           styles.screen,
           {
+            direction,
             paddingTop: insets.top,
             paddingBottom: Math.max(insets.bottom, SPACING.gap),
             paddingLeft: insets.left,
@@ -121,10 +125,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingStart: SPACING.gutter,
-    paddingEnd: SPACING.gap,
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.gutter,
   },
-  headline: { flex: 1, flexDirection: 'row', marginStart: SPACING.gap },
+  headline: { flex: 1, flexDirection: 'row' },
   video: { flex: 1, overflow: 'hidden' },
   actions: {
     width: '100%',

@@ -16,8 +16,7 @@ interface StripCreativeViewProps {
   creative: StripCreative;
 }
 
-const MIN_COLUMN_HEIGHT = 100;
-const MIN_WIDTH_FOR_BODY = 140;
+const MIN_COLUMN_HEIGHT_FOR_BODY = 220;
 const MIN_ICON_SIZE = 34;
 const MAX_ICON_SIZE = 96;
 
@@ -29,10 +28,10 @@ const StripCreativeView = ({ creative }: StripCreativeViewProps) => {
   const { Gradient } = useRuntime().services;
   const [size, handleLayout] = useMeasuredSize();
   const { width, height } = size ?? { width: 0, height: 0 };
-  const isColumn = height >= MIN_COLUMN_HEIGHT;
-  const hasBody = width >= MIN_WIDTH_FOR_BODY;
+  const isColumn = height > width / 2;
+  const hasBody = !isColumn || height >= MIN_COLUMN_HEIGHT_FOR_BODY;
   const iconSize = clamp(
-    Math.min(width, height) * 0.4,
+    Math.min(width * 0.6, height * 0.3),
     MIN_ICON_SIZE,
     MAX_ICON_SIZE,
   );
@@ -67,10 +66,7 @@ const StripCreativeView = ({ creative }: StripCreativeViewProps) => {
         }}
       />
       <View style={isColumn ? styles.columnLabels : styles.rowLabels}>
-        <Text
-          variant={isColumn && hasBody ? 'panelTitle' : 'label'}
-          {...textProps}
-        >
+        <Text variant={isColumn && hasBody ? 'button' : 'label'} {...textProps}>
           {creative.headline}
         </Text>
         {hasBody && (

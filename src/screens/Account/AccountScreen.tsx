@@ -8,7 +8,6 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   selectEntitlement,
   selectHasSession,
@@ -31,7 +30,6 @@ import { useSignIn } from './useSignIn';
 
 const AccountScreen = () => {
   const { t } = useTranslation();
-  const { isTablet } = useWindowLayout();
   const { refusal, slots } = useAppSelector(selectEntitlement);
   const hasSession = useAppSelector(selectHasSession);
   const isProAccount = useAppSelector(selectIsProAccount);
@@ -88,17 +86,16 @@ const AccountScreen = () => {
       )}
       <ScrollContent>
         <Columns>
+          <PlanCard />
           <>
-            <PlanCard />
-            {(isTablet || !isProAccount) && <BenefitsSection />}
-          </>
-          <>
-            {isProAccount && (
+            {isProAccount ? (
               <DevicesSection
                 runningOperation={actions.runningOperation}
                 onReleaseThisDevice={confirmSignOut}
                 onReleaseOtherDevice={confirmRelease}
               />
+            ) : (
+              <BenefitsSection />
             )}
             <IdentitySection
               isDeleting={actions.runningOperation === 'delete'}

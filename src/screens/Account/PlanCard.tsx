@@ -12,9 +12,11 @@ import { MINUTE_MS } from '../../constants/time';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useNow } from '../../hooks/useNow';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getAdProvider } from '../../services/commerce';
 import { selectEntitlement } from '../../store/account/selectors';
 import { calculatePlan, calculateTrialDaysLeft } from '../../utils/entitlement';
+import DeckPreview from './DeckPreview';
 import ProStatus from './ProStatus';
 import TrialMeter from './TrialMeter';
 
@@ -28,6 +30,7 @@ const PlanCard = () => {
   const { t } = useTranslation();
   const entitlement = useAppSelector(selectEntitlement);
   const hasAds = Boolean(getAdProvider(useRuntime().services));
+  const { isTablet } = useWindowLayout();
   const now = useNow(MINUTE_MS);
   const plan = calculatePlan(entitlement, now);
   const daysLeft = calculateTrialDaysLeft(entitlement, now);
@@ -59,6 +62,7 @@ const PlanCard = () => {
           now={now}
         />
       )}
+      {isTablet && <DeckPreview />}
     </Card>
   );
 };

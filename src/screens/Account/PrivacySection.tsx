@@ -5,14 +5,15 @@ import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
+import { formatServerUrl } from '../../services/api/formatServerUrl';
 
 const PrivacySection = () => {
   const { t } = useTranslation();
   const showToast = useToast();
   const { apiBaseUrl } = useRuntime().services;
 
-  const openPrivacyPage = () =>
-    Linking.openURL(`${apiBaseUrl}/privacy`).catch(() =>
+  const openPrivacyPage = (serverUrl: string) =>
+    Linking.openURL(formatServerUrl(serverUrl, '/privacy')).catch(() =>
       showToast({ message: t('account.privacy.openFailed') }),
     );
 
@@ -23,7 +24,9 @@ const PrivacySection = () => {
         tone="green"
         title={t('account.privacy.title')}
         subtitle={t('account.privacy.detail')}
-        onPress={apiBaseUrl === null ? undefined : openPrivacyPage}
+        onPress={
+          apiBaseUrl === null ? undefined : () => openPrivacyPage(apiBaseUrl)
+        }
       />
     </Section>
   );

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../types/common';
 import { calculateBackoffDelay } from '../../utils/backoff';
+import { formatServerUrl } from './formatServerUrl';
 import type { paths } from './schema.generated';
 
 const PATH: keyof paths = '/devices/events';
@@ -13,7 +14,7 @@ export function watchSlots(
   sessionToken: string,
   onChange: () => void,
 ): Unsubscribe {
-  const url = apiBaseUrl.replace(/^http/, 'ws').replace(/\/$/, '') + PATH;
+  const url = formatServerUrl(apiBaseUrl, PATH).replace(/^http/, 'ws');
   let failureCount = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
