@@ -17,7 +17,7 @@ import type { RowState } from './rowStates';
 import StepCardContent from './StepCardContent';
 import type { StepCommands } from './stepCommands';
 
-interface StepCardProps {
+export interface StepCardProps {
   step: EditorStep;
   state: RowState;
   commands: StepCommands;

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/design';
+import { getStepGroup } from '../../utils/macroBlocks';
 import StepCommandBar from './StepCommandBar';
 import StepFields from './StepFields';
 import type { StepEditor } from './useStepEditor';
@@ -14,18 +15,21 @@ interface StepInspectorProps {
 /** Explains and edits the step at `index`. Each change applies at once. */
 const StepInspector = ({ editor, index }: StepInspectorProps) => {
   const { t } = useTranslation();
-  const step = editor.steps[index];
+  const { steps, commands } = editor;
+  const step = steps[index];
   return (
     <>
       <Text tone="secondary" style={styles.help}>
         {t(`macros.types.${step.type}.help`)}
       </Text>
-      <StepFields
-        key={step.id}
-        step={step}
-        onChange={editor.commands.updateStep}
+      <StepFields key={step.id} step={step} onChange={commands.updateStep} />
+      <StepCommandBar
+        stepId={step.id}
+        index={index}
+        groupLength={getStepGroup(steps, index).length}
+        stepCount={steps.length}
+        commands={commands}
       />
-      <StepCommandBar editor={editor} index={index} />
     </>
   );
 };

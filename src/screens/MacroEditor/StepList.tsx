@@ -1,7 +1,10 @@
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
 import EmptyState from '../../components/EmptyState';
 import { SPACING, SPRING } from '../../constants/design';
 import type { MacroProgress } from '../../utils/macroProgress';
@@ -10,6 +13,7 @@ import { createRowStates } from './rowStates';
 import StepRow from './StepRow';
 import { useStepDrag } from './useStepDrag';
 import type { StepEditor } from './useStepEditor';
+import { useStepListItems, type StepListItem } from './useStepListItems';
 import type { StepScroller } from './useStepScroller';
 
 interface StepListProps {
@@ -18,20 +22,32 @@ interface StepListProps {
   scroller: StepScroller;
 }
 
-/** In viewport heights. The default of 21 would mount every step of the longest macro. */
-const WINDOW_SIZE = 5;
+const VIRTUALIZATION_PROPS = {
+  // In viewport heights. The default of 21 would mount most steps of the longest macro.
+  windowSize: 5,
+  // Makes FlatList skip the rows whose item is unchanged.
+  strictMode: true,
+};
 
 const StepList = ({ editor, progress, scroller }: StepListProps) => {
   const { t } = useTranslation();
   const { steps, insertionIndex, commands } = editor;
   const { draggedIndex, listProps, getRowKey } = useStepDrag(editor);
-  const items = createRowStates(editor, progress, draggedIndex).map(
-    (state, index) => ({
-      key: getRowKey(steps[index]),
-      step: steps[index],
-      state,
-    }),
+  const rowStates = createRowStates(editor, progress, draggedIndex);
+  const items = useStepListItems(steps, rowStates, getRowKey);
+
+  const renderItem = useCallback(
+    ({ item: { step, state }, drag }: RenderItemParams<StepListItem>) => (
+      <StepRow
+        step={step}
+        state={state}
+        commands={commands}
+        onDragStart={drag}
+      />
+    ),
+    [commands],
   );
+
   return (
     <DraggableFlatList
       ref={scroller.listRef}
@@ -39,15 +55,8 @@ const StepList = ({ editor, progress, scroller }: StepListProps) => {
       {...listProps}
       data={items}
       keyExtractor={({ key }) => key}
-      renderItem={({ item: { step, state }, drag }) => (
-        <StepRow
-          {...state}
-          step={step}
-          commands={commands}
-          onDragStart={drag}
-        />
-      )}
-      windowSize={WINDOW_SIZE}
+      renderItem={renderItem}
+      {...VIRTUALIZATION_PROPS}
       animationConfig={SPRING.sheet}
       keyboardShouldPersistTaps="handled"
       containerStyle={styles.list}

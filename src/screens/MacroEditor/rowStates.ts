@@ -1,4 +1,3 @@
-import type { EditorStep } from '../../types/macro';
 import type { Failure } from '../../types/result';
 import { getStepGroup } from '../../utils/macroBlocks';
 import {
@@ -9,7 +8,7 @@ import {
 import type { MacroProblemKind } from '../../utils/macroValidation';
 import type { StepEditor } from './useStepEditor';
 
-/** How one step is drawn. A shallow comparison shows whether its row has to render again. */
+/** How one step is drawn. */
 export interface RowState {
   index: number;
   depth: number;
@@ -27,12 +26,6 @@ export interface RowState {
   draggedStepCount: number;
   /** True for the other steps of a dragged block. */
   isInDraggedBlock: boolean;
-}
-
-export interface StepListItem {
-  key: string;
-  step: EditorStep;
-  state: RowState;
 }
 
 function findEmptyBranch(

@@ -1,4 +1,6 @@
 import type { EditorStep, Step } from '../../types/macro';
+import { createId } from '../../utils/id';
+import { getStepGroup } from '../../utils/macroBlocks';
 import {
   assignStepIds,
   getAdjacentIndex,
@@ -36,6 +38,17 @@ export function createStepCommands(
       const stepId = newSteps[0].id;
       editSteps(current => spliceSteps(current, index, 0, newSteps), stepId);
       setSelection({ stepId, isInspecting });
+    },
+
+    /** An `if` is copied with its block. */
+    duplicateStep(index: number) {
+      const stepId = createId();
+      editSteps(steps => {
+        const copies = assignStepIds(getStepGroup(steps, index));
+        copies[0].id = stepId;
+        return spliceSteps(steps, index + copies.length, 0, copies);
+      });
+      setSelection({ stepId });
     },
 
     updateStep(step: EditorStep) {

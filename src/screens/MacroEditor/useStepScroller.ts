@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { FlatListProps } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
-import type { StepListItem } from './rowStates';
+import type { StepListItem } from './useStepListItems';
 
 /** A new row must be measured before the list can scroll to it. */
 const LAYOUT_DELAY_MS = 80;
