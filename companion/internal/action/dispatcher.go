@@ -129,8 +129,8 @@ func (d *dispatcher) createUpTask(request press) task {
 }
 
 func (d *dispatcher) performPress(ctx context.Context, request press, operation task) error {
-	if delay := time.Since(request.receivedAt); request.bound.class == ClassInput && delay > maxInputDelay {
-		return protocol.Errorf(protocol.CodeTimeout, "input waited %v, maxInputDelay is %v", delay, maxInputDelay)
+	if err := request.checkDelay(); err != nil {
+		return err
 	}
 	return d.engine.performOperation(withTarget(ctx, request.Target), request.bound, operation)
 }

@@ -32,15 +32,18 @@ func TestSlowActionDelaysNoOtherAction(t *testing.T) {
 	require.True(t, f.runAction(encodeAction("background", "mute")).OK)
 }
 
-func TestKeyThatWaitedTooLongIsDropped(t *testing.T) {
-	f := startFixture(t)
-	f.blockInputQueue()
-	id := f.startAction(encodeAction("input", "delete"))
-	f.waitUntilReceived()
-	time.Sleep(lateDelay)
-	close(f.unblock)
-	require.Equal(t, protocol.CodeTimeout, f.deck.WaitForResult(id).Error)
-	require.Empty(t, f.calls)
+func TestPressThatWaitedTooLongIsDropped(t *testing.T) {
+	for kind, delay := range map[string]time.Duration{"input": lateDelay, "ordered": 2100 * time.Millisecond} {
+		f := startFixture(t)
+		f.startAction(encodeBlockingAction(kind, "blocker"))
+		f.requireCalls("blocker run")
+		id := f.startAction(encodeAction(kind, "delete"))
+		f.waitUntilReceived()
+		time.Sleep(delay)
+		close(f.unblock)
+		require.Equal(t, protocol.CodeTimeout, f.deck.WaitForResult(id).Error, kind)
+		require.Empty(t, f.calls)
+	}
 }
 
 func TestRepeatedIDRunsOnce(t *testing.T) {

@@ -23,7 +23,8 @@ type testPayload struct {
 	IsBlocking bool   `json:"isBlocking"`
 }
 
-// fixture is a connected deck and an engine with the kinds "input", "foreground" and "background".
+// fixture is a connected deck and an engine with the kinds "input", "foreground", "background",
+// "ordered" and "sequence".
 type fixture struct {
 	t       *testing.T
 	engine  *action.Engine
@@ -44,6 +45,7 @@ func startFixture(t *testing.T) *fixture {
 	f.registerKind("input", action.ClassInput)
 	f.registerKind("foreground", action.ClassForeground)
 	f.registerKind("background", action.ClassBackground)
+	f.registerKind("ordered", action.ClassBackground)
 	action.Register(f.engine, "sequence", action.Executor[[]protocol.Action]{Run: f.runSequence})
 	hub := linktest.NewHub()
 	hub.OnConnect(f.engine.Attach)
@@ -53,8 +55,9 @@ func startFixture(t *testing.T) *fixture {
 
 func (f *fixture) registerKind(kind string, class action.Class) {
 	action.Register(f.engine, kind, action.Executor[testPayload]{
-		Class: class,
-		Run:   func(ctx context.Context, payload testPayload) error { return f.recordCall(ctx, payload, "run") },
+		Class:     class,
+		IsOrdered: kind == "ordered",
+		Run:       func(ctx context.Context, payload testPayload) error { return f.recordCall(ctx, payload, "run") },
 		Hold: func(ctx context.Context, payload testPayload) (action.Release, error) {
 			release := func() error { return f.recordCall(ctx, testPayload{Name: payload.Name}, "up") }
 			return release, f.recordCall(ctx, payload, "down")

@@ -7,6 +7,9 @@ import (
 	"maccontrolpad/companion/internal/protocol"
 )
 
+// maxOrderedDelay keeps the presses that pile up behind a frozen app from running when it recovers.
+const maxOrderedDelay = 2 * time.Second
+
 type actionMessage struct {
 	Action protocol.Action  `json:"action"`
 	Phase  string           `json:"phase"`
@@ -24,6 +27,15 @@ type press struct {
 	actionMessage
 	bound      boundAction
 	receivedAt time.Time
+}
+
+// checkDelay drops a press that has waited in its queue for too long.
+func (p press) checkDelay() error {
+	delay := time.Since(p.receivedAt)
+	if (p.bound.class == ClassInput && delay > maxInputDelay) || (p.bound.isOrdered && delay > maxOrderedDelay) {
+		return protocol.Errorf(protocol.CodeTimeout, "the action waited %v behind earlier ones", delay)
+	}
+	return nil
 }
 
 func (p press) callExecutor(ctx context.Context) error {
