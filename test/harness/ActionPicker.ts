@@ -35,6 +35,10 @@ export class ActionPicker {
       ...options,
     });
     await this.app.page.getByTestId('control-copy').waitFor();
+    const menuButton = this.app.page.getByTestId('toolbar-menu');
+    if (await menuButton.isVisible()) {
+      await menuButton.click();
+    }
     await this.editor.openEditor();
   }
 

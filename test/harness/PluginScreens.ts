@@ -77,6 +77,10 @@ export class PluginScreens {
     await this.installReviewed();
   }
 
+  installSample() {
+    return this.installFrom('file', SAMPLE_FILE_NAME);
+  }
+
   async grantPermission(name: string) {
     const toggle = this.app.page.getByRole('switch', { name });
     await toggle.click();

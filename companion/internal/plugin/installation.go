@@ -60,33 +60,40 @@ func (i *installation) inheritFrom(previous *installation) *installation {
 	for _, current := range i.manifest.Permissions {
 		key := current.getKey()
 		old, _ := previous.manifest.findPermission(key)
-		if previous.Grants[key] && old == current && isSubset(updated.listScope(current), previous.listScope(old)) {
+		if previous.Grants[key] && old == current && isSubset(updated.collectScope(current), previous.collectScope(old)) {
 			updated.Grants[key] = true
 		}
 	}
 	return updated
 }
 
-// listScope returns what the plugin uses a permission for: its host, or each shortcut, text, address
-// or automation of its steps.
-func (i *installation) listScope(granted permission) []string {
+// scopeEntry is a host, the template of a step, or the value of a placeholder in such a template.
+type scopeEntry struct {
+	placeholder, text string
+}
+
+// collectScope returns the set of what the plugin uses a permission for.
+func (i *installation) collectScope(granted permission) map[scopeEntry]bool {
 	if granted.Kind == kindNetwork {
-		return []string{i.resolveHost(granted)}
+		return map[scopeEntry]bool{{text: i.resolveHost(granted)}: true}
 	}
-	var scope []string
-	values := i.createVariables()
-	for _, action := range i.manifest.Actions {
-		for _, actionStep := range action.Steps {
-			if kind, template := actionStep.getEffect(); kind == granted.Kind {
-				scope = append(scope, template, values.expandText(template))
-			}
+	scope, values := map[scopeEntry]bool{}, i.createVariables()
+	for _, template := range i.manifest.listStepTemplates(granted.Kind) {
+		scope[scopeEntry{text: template}] = true
+		for _, name := range listPlaceholders(template) {
+			scope[scopeEntry{placeholder: name, text: values[name]}] = true
 		}
 	}
 	return scope
 }
 
-func isSubset(subset, superset []string) bool {
-	return !slices.ContainsFunc(subset, func(item string) bool { return !slices.Contains(superset, item) })
+func isSubset(subset, superset map[scopeEntry]bool) bool {
+	for entry := range subset {
+		if !superset[entry] {
+			return false
+		}
+	}
+	return true
 }
 
 // resolveHost returns the host of a network permission. It is "" for any other kind, and while the

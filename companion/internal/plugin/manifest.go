@@ -129,6 +129,19 @@ func (s step) getEffect() (kind permissionKind, template string) {
 	}
 }
 
+// listStepTemplates returns the main template of each step that needs a permission of kind.
+func (m *manifest) listStepTemplates(kind permissionKind) []string {
+	var templates []string
+	for _, action := range m.Actions {
+		for _, actionStep := range action.Steps {
+			if stepKind, template := actionStep.getEffect(); stepKind == kind {
+				templates = append(templates, template)
+			}
+		}
+	}
+	return templates
+}
+
 func (m *manifest) findSetting(key string) (setting, bool) {
 	return findItem(m.Settings, func(candidate setting) bool { return candidate.Key == key })
 }

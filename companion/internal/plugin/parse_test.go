@@ -69,6 +69,7 @@ func TestInvalidManifestNamesTheFieldAtFault(t *testing.T) {
 		"actions[0].steps[0].text: {{settings.x}} is":    withText("{{settings.x}}"),
 		"actions[0].steps[0].text: {{value}} is":         withText("{{value}}"),
 		"actions[0].steps[0].text: {{toggled}} is":       withText("{{toggled}}"),
+		"actions[0].steps[0].text: must have at most 64": withText(strings.Repeat("{{settings.note}}", 65)),
 		"actions[0].steps[0].text: the secret":           withText("{{settings.token}}"),
 		"actions[0].steps[0].open: must start":           buildManifest(`{"kind": "open", "reason": "Opens."}`, `"steps": [{"open": "file:///notes.txt"}]`),
 		"actions[0].steps[0].http.url: needs the":        withRequest(`"url": "https://other.example/"`),
@@ -86,6 +87,21 @@ func TestInvalidManifestNamesTheFieldAtFault(t *testing.T) {
 		t.Run(expectedPrefix, func(t *testing.T) {
 			_, err := parseManifest([]byte(source))
 			require.ErrorContains(t, err, "invalid: "+expectedPrefix)
+		})
+	}
+}
+
+func BenchmarkParseManifest(b *testing.B) {
+	example, err := exampleFiles.ReadFile("examples/home-assistant.json")
+	require.NoError(b, err)
+	largest := buildManifest(textPermission, `"steps": [{"text": "`+strings.Repeat("x", maxManifestSize-1024)+`"}]`)
+
+	for name, source := range map[string][]byte{"example": example, "1MiB": []byte(largest)} {
+		b.Run(name, func(b *testing.B) {
+			for b.Loop() {
+				_, err := parseManifest(source)
+				require.NoError(b, err)
+			}
 		})
 	}
 }

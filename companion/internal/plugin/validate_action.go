@@ -11,7 +11,12 @@ import (
 	"maccontrolpad/companion/internal/keyboard"
 )
 
-const maxRangeMagnitude = 1e9
+const (
+	maxRangeMagnitude = 1e9
+	// These two bound the size of a step once its settings are inserted.
+	maxPlaceholderCount  = 64
+	maxRequestFieldCount = 64
+)
 
 var headerNamePattern = regexp.MustCompile(`^[\w-]{1,64}$`)
 
@@ -95,6 +100,9 @@ func (m *manifest) checkStep(field string, item step, rules templateRules) error
 }
 
 func (m *manifest) checkRequest(field string, request *requestTemplate, rules templateRules) error {
+	if len(request.Headers)+len(request.Form) > maxRequestFieldCount {
+		return newFieldError(field, "must have at most %d headers and form fields", maxRequestFieldCount)
+	}
 	method := request.getMethod()
 	hasBody := request.JSON != nil || request.Form != nil
 	required, err := m.findURLPermission(field+".url", request.URL)
@@ -138,7 +146,11 @@ func (m *manifest) checkDeclared(field string, required permission) error {
 }
 
 func (m *manifest) checkTemplate(field, template string, rules templateRules) error {
-	for _, name := range listPlaceholders(template) {
+	names := listPlaceholders(template)
+	if len(names) > maxPlaceholderCount {
+		return newFieldError(field, "must have at most %d placeholders", maxPlaceholderCount)
+	}
+	for _, name := range names {
 		key, isSetting := strings.CutPrefix(name, settingPrefix)
 		used, exists := m.findSetting(key)
 		switch {

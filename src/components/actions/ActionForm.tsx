@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -17,6 +18,7 @@ import { suggestControl } from './suggestControl';
 import { useActionTrial } from './useActionTrial';
 import { useDescriptionContext } from './useDescriptionContext';
 import { useIsKindSupported } from './useIsKindSupported';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface ActionFormProps {
   kind: ActionKind;
@@ -26,7 +28,7 @@ interface ActionFormProps {
   onSubmit(action: Action, suggestion: ActionSuggestion): void;
 }
 
-/** The editor of one action kind, above the buttons that try and use its draft. */
+/** The editor of one action kind, with the buttons that try and use its draft. */
 const ActionForm = ({
   kind,
   usage,
@@ -45,54 +47,71 @@ const ActionForm = ({
   );
   const trial = useActionTrial(draft, bundleId);
   const { Editor, size } = KIND_EDITORS[kind];
+  const isFull = size === 'full';
+  const isShortWindow = useIsShortWindow();
+  const ButtonGroup = isShortWindow ? Fragment : ButtonRow;
 
   return (
-    <View style={[styles.form, size === 'full' && styles.full]}>
-      {!isSupported && (
-        <Notice
-          message={t('actions.unsupported', { computer: computerName })}
+    <View
+      style={[styles.stack, isFull && styles.fill, isShortWindow && styles.row]}
+    >
+      <View style={[styles.stack, (isFull || isShortWindow) && styles.fill]}>
+        {!isSupported && (
+          <Notice
+            message={t('actions.unsupported', { computer: computerName })}
+          />
+        )}
+        <Editor
+          usage={usage}
+          bundleId={bundleId}
+          draft={draft}
+          onChange={setDraft}
         />
-      )}
-      <Editor
-        usage={usage}
-        bundleId={bundleId}
-        draft={draft}
-        onChange={setDraft}
-      />
-      {trial.result?.ok === true && (
-        <Notice
-          tone="accent"
-          icon={CircleCheck}
-          message={t('actions.try.succeeded')}
-        />
-      )}
-      {trial.result?.ok === false && (
-        <Notice message={describeFailure(t, trial.result)} />
-      )}
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          icon={Play}
-          label={t('actions.try.label')}
-          isDisabled={!draft || !isSupported}
-          isBusy={trial.isRunning}
-          onPress={trial.start}
-        />
-        <Button
-          label={t('actions.use')}
-          isDisabled={!draft}
-          onPress={() =>
-            draft && onSubmit(draft, suggestControl(draft, context))
-          }
-        />
-      </ButtonRow>
+      </View>
+      <View
+        style={[
+          styles.stack,
+          isShortWindow ? styles.sideColumn : styles.footer,
+        ]}
+      >
+        {trial.result?.ok === true && (
+          <Notice
+            tone="accent"
+            icon={CircleCheck}
+            message={t('actions.try.succeeded')}
+          />
+        )}
+        {trial.result?.ok === false && (
+          <Notice message={describeFailure(t, trial.result)} />
+        )}
+        <ButtonGroup>
+          <Button
+            variant="outlined"
+            icon={trial.stop ? Square : Play}
+            label={t(trial.stop ? 'actions.try.stop' : 'actions.try.label')}
+            isDisabled={!draft || !isSupported}
+            isBusy={trial.isRunning && !trial.stop}
+            onPress={trial.stop ?? trial.start}
+          />
+          <Button
+            label={t('actions.use')}
+            isDisabled={!draft}
+            onPress={() =>
+              draft && onSubmit(draft, suggestControl(draft, context))
+            }
+          />
+        </ButtonGroup>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.gap },
-  full: { flex: 1 },
+  stack: { gap: SPACING.gap },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  footer: { marginTop: SPACING.tight },
+  sideColumn: { width: 148 },
 });
 
 export default ActionForm;

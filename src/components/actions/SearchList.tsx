@@ -4,6 +4,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { SPACING } from '../../constants/design';
 import SearchField from '../SearchField';
 import ListStatus, { type ListSource } from './ListStatus';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface SearchListProps<Item> {
   placeholder: string;
@@ -29,20 +30,27 @@ const SearchList = <Item,>({
 }: SearchListProps<Item>) => {
   const isFiltered = query.trim() !== '';
   const isIncomplete = source && !source.result?.ok && !isFiltered;
-  return (
-    <View style={styles.container}>
+  const isShortWindow = useIsShortWindow();
+  const controls = (
+    <View style={styles.rows}>
       <SearchField
         placeholder={placeholder}
         value={query}
         onChange={onQueryChange}
       />
       {header}
+    </View>
+  );
+  return (
+    <View style={styles.container}>
+      {!isShortWindow && controls}
       <BottomSheetFlatList<Item>
         data={items}
         keyExtractor={(_item: Item, index: number) => String(index)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
         renderItem={({ item }: { item: Item }) => renderItem(item)}
+        ListHeaderComponent={isShortWindow ? controls : null}
         ListFooterComponent={
           items.length === 0 || isIncomplete ? (
             <ListStatus source={source} isFiltered={isFiltered} />

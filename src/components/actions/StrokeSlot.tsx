@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -43,7 +44,9 @@ const StrokeSlot = ({
       {shortcut === '' ? (
         <Text tone="secondary">{placeholder}</Text>
       ) : (
-        <ShortcutKeys shortcut={shortcut} />
+        <View aria-hidden>
+          <ShortcutKeys shortcut={shortcut} />
+        </View>
       )}
     </Touchable>
   );

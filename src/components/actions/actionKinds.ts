@@ -80,6 +80,9 @@ export function getActionIconName(
   if (kind === 'plugin') {
     return findPluginAction(plugins, payload)?.icon ?? iconName;
   }
+  if ('direction' in payload) {
+    return `arrow-${payload.direction}`;
+  }
   if ('command' in payload) {
     return COMMAND_ICON_NAMES[`${kind}.${payload.command}`] ?? iconName;
   }

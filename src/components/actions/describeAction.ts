@@ -135,13 +135,15 @@ export function describeAction(
   context: DescriptionContext,
 ): ActionDescription {
   const { t } = context;
-  const detail = t(`actions.kinds.${action.kind}.name`);
+  const describeWithKind = (title: string) => ({
+    title,
+    detail: t(`actions.kinds.${action.kind}.name`),
+  });
   switch (action.kind) {
     case 'shortcut':
-      return {
-        title: Object.values(action.payload).map(formatShortcut).join('  ·  '),
-        detail,
-      };
+      return describeWithKind(
+        Object.values(action.payload).map(formatShortcut).join('  ·  '),
+      );
     case 'menu': {
       const { path } = action.payload;
       return { title: path[path.length - 1], detail: formatMenuPath(path) };
@@ -153,12 +155,12 @@ export function describeAction(
       };
     case 'pointer': {
       const name = 'button' in action.payload ? action.payload.button : 'move';
-      return { title: t(`actions.pointer.${name}`), detail };
+      return describeWithKind(t(`actions.pointer.${name}`));
     }
     case 'clickText':
-      return { title: action.payload.text, detail };
+      return describeWithKind(action.payload.text);
     case 'automation':
-      return { title: action.payload.name, detail };
+      return describeWithKind(action.payload.name);
     case 'scroll':
       return describeScroll(action, context);
     case 'launch':

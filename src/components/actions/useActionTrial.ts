@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useHaptics } from '../../hooks/useHaptics';
-import { runAction } from '../../store/deck/runAction';
+import { runAction, stopMacro } from '../../store/deck/runAction';
 import { selectPlugins } from '../../store/plugins/selectors';
 import type { Action } from '../../types/action';
 import type { Plugin } from '../../types/plugin';
@@ -14,6 +14,8 @@ interface ActionTrial {
   /** null until the current action has been tried. */
   result: Result | null;
   start(): Promise<void>;
+  /** Present while a macro is running. */
+  stop?(): void;
 }
 
 const SAMPLE_DISTANCE = 40;
@@ -46,6 +48,7 @@ export function useActionTrial(
     result: Result | null;
   }>();
   const isCurrent = trial?.action === action;
+  const isRunning = isCurrent && trial.result === null;
 
   const start = async () => {
     if (!action) {
@@ -67,8 +70,12 @@ export function useActionTrial(
   };
 
   return {
-    isRunning: isCurrent && trial.result === null,
+    isRunning,
     result: isCurrent ? trial.result : null,
     start,
+    stop:
+      isRunning && action?.kind === 'macro'
+        ? () => dispatch(stopMacro(action.payload.macroId))
+        : undefined,
   };
 }

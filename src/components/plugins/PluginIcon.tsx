@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import { CONTROL_ICONS } from '../../constants/controlIcons';
 import IconTile from '../IconTile';
@@ -8,8 +9,12 @@ interface PluginIconProps {
   size?: number;
 }
 
-const PluginIcon = ({ name = '', size }: PluginIconProps) => (
-  <IconTile icon={CONTROL_ICONS[name] ?? Puzzle} tone="purple" size={size} />
+export function getPluginIcon(name = ''): LucideIcon {
+  return CONTROL_ICONS[name] ?? Puzzle;
+}
+
+const PluginIcon = ({ name, size }: PluginIconProps) => (
+  <IconTile icon={getPluginIcon(name)} tone="purple" size={size} />
 );
 
 export default PluginIcon;

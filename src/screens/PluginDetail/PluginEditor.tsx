@@ -57,7 +57,7 @@ const PluginEditor = ({
   );
 
   return (
-    <Screen title={plugin.name} bottomBar={bottomBar}>
+    <Screen title={t('actions.kinds.plugin.name')} bottomBar={bottomBar}>
       <ScrollContent>
         {!isConnected && (
           <Notice icon={WifiOff} message={t('plugins.offline')} />

@@ -27,7 +27,7 @@ const SettingField = ({ setting, form }: SettingFieldProps) => {
       }
       hint={[hint, secret && t('plugins.settings.secretHint')]
         .filter(Boolean)
-        .join(' ')}
+        .join('\n')}
       error={
         form.invalidKey === key ? t(`plugins.settings.invalid.${type}`) : null
       }

@@ -1,11 +1,11 @@
+import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import ListRow from '../../components/ListRow';
-import PluginIcon from '../../components/plugins/PluginIcon';
 import Text from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useComputerQuery } from '../../hooks/useComputerQuery';
 import { selectPlugins } from '../../store/plugins/selectors';
 import type { Plugin, PluginSource } from '../../types/plugin';
+import PluginCard from './PluginCard';
 import QueryContent from './QueryContent';
 
 interface ExampleListProps {
@@ -23,13 +23,13 @@ const ExampleList = ({ onSelect }: ExampleListProps) => {
     if (available.length === 0) {
       return <Text tone="secondary">{t('plugins.install.allInstalled')}</Text>;
     }
-    return available.map(({ id, name, description, icon }) => (
-      <ListRow
-        key={id}
-        title={name}
-        subtitle={description}
-        leading={<PluginIcon name={icon} />}
-        onPress={() => onSelect({ example: id })}
+    return available.map(example => (
+      <PluginCard
+        key={example.id}
+        plugin={example}
+        subtitle={example.description}
+        trailingIcon={Download}
+        onPress={() => onSelect({ example: example.id })}
       />
     ));
   };

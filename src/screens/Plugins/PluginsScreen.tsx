@@ -17,7 +17,7 @@ import { selectPlugins } from '../../store/plugins/selectors';
 import type { ScreenProps } from '../../types/navigation';
 import ExampleList from './ExampleList';
 import InstallSheet from './InstallSheet';
-import PluginRow from './PluginRow';
+import InstalledPluginCard from './InstalledPluginCard';
 import { usePluginInstaller } from './usePluginInstaller';
 
 const PluginsScreen = ({ navigation }: ScreenProps<'Plugins'>) => {
@@ -60,7 +60,7 @@ const PluginsScreen = ({ navigation }: ScreenProps<'Plugins'>) => {
               </Card>
             )}
             {plugins.map(plugin => (
-              <PluginRow
+              <InstalledPluginCard
                 key={plugin.id}
                 plugin={plugin}
                 onPress={() => openPlugin(plugin.id)}

@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../../../types/action';
-import { filterByQuery, normalizeSearchText } from '../../../utils/text';
-import { describeAction } from '../describeAction';
 import type { ListSource } from '../ListStatus';
 import SearchList from '../SearchList';
 import { useDescriptionContext } from '../useDescriptionContext';
 import ChoiceRow from './ChoiceRow';
 import { isSameAction } from './isSameAction';
+import { searchChoices } from './searchChoices';
 import type { Choice, EditorProps } from './types';
 
 interface ChoiceListProps extends Pick<EditorProps, 'draft' | 'onChange'> {
@@ -22,11 +20,6 @@ interface ChoiceListProps extends Pick<EditorProps, 'draft' | 'onChange'> {
   parseEntry?(text: string): Action | null;
 }
 
-/** Lets "File > Export..." find the item that the computer lists as "File › Export…". */
-function removePathPunctuation(text: string): string {
-  return text.replace(/->|[>›…]|\.\.\./g, ' ');
-}
-
 /** A searchable list of actions, whose search field also takes a typed entry. */
 const ChoiceList = ({
   placeholder,
@@ -38,30 +31,15 @@ const ChoiceList = ({
   parseEntry,
   onChange,
 }: ChoiceListProps) => {
-  const { t } = useTranslation();
   const context = useDescriptionContext();
   const [query, setQuery] = useState('');
 
-  const searchChoices = (text: string): Choice[] => {
-    const matches = filterByQuery(
-      choices,
-      removePathPunctuation(text),
-      ({ action, subtitle }) => {
-        const { title, detail } = describeAction(action, context);
-        return `${title} ${subtitle ?? detail}`;
-      },
-    );
-    const typed = matches.length === 0 && parseEntry?.(text.trim());
-    return typed
-      ? [{ action: typed, subtitle: t('actions.list.asTyped') }]
-      : matches;
-  };
+  const search = (text: string) =>
+    searchChoices(text, { choices, context, parseEntry });
 
   const handleQueryChange = (text: string) => {
     setQuery(text);
-    // A single result needs no tap. Otherwise, no hidden row stays selected.
-    const results = normalizeSearchText(text) === '' ? [] : searchChoices(text);
-    onChange(results.length === 1 ? results[0].action : null);
+    onChange(text.trim() === '' ? null : search(text).bestAction);
   };
 
   const listUnfiltered = (): Choice[] =>
@@ -73,7 +51,7 @@ const ChoiceList = ({
     <SearchList
       placeholder={placeholder}
       query={query}
-      items={query.trim() === '' ? listUnfiltered() : searchChoices(query)}
+      items={query.trim() === '' ? listUnfiltered() : search(query).results}
       source={source}
       header={header}
       renderItem={choice => (

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useComputerQuery } from '../../../hooks/useComputerQuery';
-import { selectLayoutForApp } from '../../../store/layouts/selectors';
+import { selectBuiltInLayouts } from '../../../store/layouts/selectors';
 import type { ComputerApp } from '../../../types/query';
+import { findLayoutForApp } from '../../../utils/layoutSelection';
 import {
   listMenuCommands,
   listMenuEntries,
@@ -26,7 +27,9 @@ const MenuEditor = ({ bundleId, draft, onChange }: EditorProps) => {
   const { t } = useTranslation();
   const defaultAppName = useAppSelector(
     state =>
-      bundleId && (selectLayoutForApp(state, bundleId)?.name ?? bundleId),
+      bundleId &&
+      (findLayoutForApp(bundleId, [], selectBuiltInLayouts(state))?.name ??
+        bundleId),
   );
   const [chosenApp, setChosenApp] = useState<ComputerApp>();
   const [isChoosingApp, setIsChoosingApp] = useState(false);
@@ -43,6 +46,8 @@ const MenuEditor = ({ bundleId, draft, onChange }: EditorProps) => {
   return (
     <>
       <ChoiceList
+        // A new key starts each submenu at its first row.
+        key={openedPath.join()}
         placeholder={t('actions.menu.search')}
         choices={listMenuCommands(menuBar).map(createChoice)}
         browseChoices={listMenuEntries(menuBar, path).map(entry => ({

@@ -1,25 +1,23 @@
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useTranslation } from 'react-i18next';
-import ListRow from '../../components/ListRow';
-import PluginIcon from '../../components/plugins/PluginIcon';
 import type { Plugin } from '../../types/plugin';
+import PluginCard from './PluginCard';
 
-interface PluginRowProps {
+interface InstalledPluginCardProps {
   plugin: Plugin;
   onPress(): void;
 }
 
-const PluginRow = ({
-  plugin: { name, icon, permissions },
-  onPress,
-}: PluginRowProps) => {
+const InstalledPluginCard = ({ plugin, onPress }: InstalledPluginCardProps) => {
   const { t } = useTranslation();
+  const { permissions } = plugin;
   const grantedCount = permissions.filter(({ granted }) => granted).length;
   const lacksHost = permissions.some(
     ({ hostSetting, host }) => hostSetting && !host,
   );
   return (
-    <ListRow
-      title={name}
+    <PluginCard
+      plugin={plugin}
       subtitle={
         lacksHost
           ? t('plugins.status.needsSetup')
@@ -29,10 +27,10 @@ const PluginRow = ({
             })
       }
       subtitleTone={lacksHost || grantedCount === 0 ? 'warning' : 'secondary'}
-      leading={<PluginIcon name={icon} />}
+      trailingIcon={Settings2}
       onPress={onPress}
     />
   );
 };
 
-export default PluginRow;
+export default InstalledPluginCard;

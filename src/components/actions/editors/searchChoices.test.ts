@@ -1,0 +1,42 @@
+import { i18n } from '../../../i18n';
+import type { Action } from '../../../types/action';
+import { searchChoices } from './searchChoices';
+
+function createSceneAction(scene: string): Action {
+  return { kind: 'scene', payload: { scene } };
+}
+
+function searchScenes(text: string) {
+  return searchChoices(text, {
+    choices: ['Camera', 'Camera 2', 'Screen'].map(scene => ({
+      action: createSceneAction(scene),
+      subtitle: '',
+    })),
+    context: { t: i18n.getFixedT('en'), macros: [], plugins: [], scenes: [] },
+    parseEntry: createSceneAction,
+  });
+}
+
+it('selects an exact match among several matches', () => {
+  expect(searchScenes(' camera ').bestAction).toEqual(
+    createSceneAction('Camera'),
+  );
+});
+
+it('selects the only match', () => {
+  expect(searchScenes('scr').bestAction).toEqual(createSceneAction('Screen'));
+});
+
+it('selects the typed entry when nothing matches', () => {
+  expect(searchScenes('Outro ').bestAction).toEqual(createSceneAction('Outro'));
+});
+
+it('selects nothing while the text is ambiguous', () => {
+  expect(searchScenes('Cam').bestAction).toBeNull();
+});
+
+it('offers the typed entry after partial matches', () => {
+  expect(searchScenes('Cam').results.map(({ action }) => action)).toEqual(
+    ['Camera', 'Camera 2', 'Cam'].map(createSceneAction),
+  );
+});

@@ -1,0 +1,71 @@
+import { buildPlugin } from '../../test/pluginBuilder';
+import type { Action } from '../types/action';
+import {
+  getActionInput,
+  isActionSuitable,
+  type ActionInput,
+  type ActionUsage,
+} from './actionUsage';
+
+const PLUGINS = [buildPlugin()];
+const USAGES: ActionUsage[] = [
+  'key',
+  'holdKey',
+  'sceneKey',
+  'knob',
+  'slider',
+  'pad',
+  'macroStep',
+  'voice',
+];
+
+describe.each<[Action, ActionInput, string]>([
+  [
+    { kind: 'shortcut', payload: { keys: 'shift' } },
+    'press',
+    'key holdKey macroStep voice',
+  ],
+  [
+    { kind: 'shortcut', payload: { decrease: '[', increase: ']' } },
+    'deltas',
+    'knob slider',
+  ],
+  [
+    { kind: 'scroll', payload: { axis: 'vertical' } },
+    'deltas',
+    'knob slider pad',
+  ],
+  [{ kind: 'pointer', payload: { command: 'move' } }, 'movement', 'pad'],
+  [{ kind: 'volume', payload: { command: 'level' } }, 'both', 'knob slider'],
+  [
+    { kind: 'scene', payload: { scene: 'Camera' } },
+    'press',
+    'key sceneKey macroStep voice',
+  ],
+  [
+    { kind: 'scene', payload: { command: 'toggleStream' } },
+    'press',
+    'key macroStep voice',
+  ],
+  [
+    { kind: 'appCommand', payload: { app: 'photoshop', command: 'zoom' } },
+    'deltas',
+    'knob slider',
+  ],
+  [{ kind: 'macro', payload: { macroId: 'macro-1' } }, 'press', 'key voice'],
+  [
+    { kind: 'plugin', payload: { pluginId: 'lamp', actionId: 'brightness' } },
+    'values',
+    'knob slider',
+  ],
+])('%j', (action, expectedInput, expectedUsages) => {
+  it(`takes ${expectedInput}`, () => {
+    expect(getActionInput(action, PLUGINS)).toBe(expectedInput);
+  });
+
+  it(`suits ${expectedUsages}`, () => {
+    expect(
+      USAGES.filter(usage => isActionSuitable(action, usage, PLUGINS)),
+    ).toEqual(expectedUsages.split(' '));
+  });
+});

@@ -1,0 +1,44 @@
+import { listMenuCommands, listMenuEntries, parseMenuPath } from './menuPath';
+
+const MENU_BAR = [
+  {
+    title: 'File',
+    children: [
+      { title: 'Save' },
+      { title: 'Export', children: [{ title: 'PDF…' }] },
+    ],
+  },
+];
+
+describe('parseMenuPath', () => {
+  it.each([
+    'File > Export...',
+    ' File>Export... ',
+    'File -> Export...',
+    'File › Export...',
+  ])('parses %j', typed => {
+    expect(parseMenuPath(typed)).toEqual(['File', 'Export...']);
+  });
+
+  it.each(['', 'File', 'File >', 'File > > Export'])('refuses %j', typed => {
+    expect(parseMenuPath(typed)).toBeNull();
+  });
+});
+
+describe('menu tree', () => {
+  it('lists the entries of one submenu with their paths', () => {
+    expect(listMenuEntries(MENU_BAR, ['File']).map(({ path }) => path)).toEqual(
+      [
+        ['File', 'Save'],
+        ['File', 'Export'],
+      ],
+    );
+  });
+
+  it('lists commands at every depth, without submenus', () => {
+    expect(listMenuCommands(MENU_BAR).map(({ path }) => path)).toEqual([
+      ['File', 'Save'],
+      ['File', 'Export', 'PDF…'],
+    ]);
+  });
+});
