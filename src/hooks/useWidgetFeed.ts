@@ -14,7 +14,7 @@ import type { FeedError, FeedKind, WidgetReadings } from '../types/widgetData';
 import { useAppDispatch } from './useAppDispatch';
 import { useAppSelector } from './useAppSelector';
 
-interface WidgetFeed<Kind extends FeedKind> {
+export interface WidgetFeed<Kind extends FeedKind> {
   /** The last value that was loaded, possibly before the app started. */
   reading: WidgetReadings[Kind];
   /** Set while the latest attempt has failed. */

@@ -1,6 +1,9 @@
+import { LEFT_TO_RIGHT_MARK } from '../constants/textDirection';
 import type { RateTable } from '../types/widgetData';
 
 const ISO_CURRENCY_PATTERN = /^[A-Z]{3}$/;
+/** Right-to-left text shows "US$" as "$US" unless a direction mark follows it. */
+const LETTERED_DOLLAR_SIGN = /[A-Z]\$$/;
 const MAX_FRACTION_DIGITS = 10;
 const CRYPTOCURRENCY_NAMES: Record<string, string | undefined> = {
   ADA: 'Cardano',
@@ -43,12 +46,14 @@ export function formatPrice(
   };
   // Intl rejects codes such as DOGE.
   return ISO_CURRENCY_PATTERN.test(currency)
-    ? price.toLocaleString(locale, {
-        ...digits,
-        style: 'currency',
-        currency,
-        currencyDisplay: 'narrowSymbol',
-      })
+    ? price
+        .toLocaleString(locale, {
+          ...digits,
+          style: 'currency',
+          currency,
+          currencyDisplay: 'narrowSymbol',
+        })
+        .replace(LETTERED_DOLLAR_SIGN, `$&${LEFT_TO_RIGHT_MARK}`)
     : `${price.toLocaleString(locale, digits)} ${currency}`;
 }
 

@@ -46,6 +46,20 @@ test.describe('after the idle timeout', () => {
   });
 });
 
+test('the screensaver closes when a call starts', async ({
+  app,
+  computer,
+  widgets,
+}) => {
+  await app.launchPaired();
+  await widgets.openSettings();
+  await widgets.openPreview();
+
+  await computer.applyControl('zoom', { inMeeting: true });
+
+  await expect(widgets.getWakeButton()).toBeHidden();
+});
+
 test('after the trial, the ad strip is below the widgets', async ({
   app,
   page,

@@ -135,9 +135,7 @@ test('a new phrase survives a restart and runs its action', async ({
   voice,
 }) => {
   await voice.launchWithCommands();
-  await voice.openCommands();
-  await app.getButton('New phrase').click();
-  await page.getByRole('textbox', { name: 'When I say' }).fill(' Take  2 ');
+  await voice.startNewPhrase(' Take  2 ');
   await page.getByRole('button', { name: 'Choose an action' }).click();
   await page.getByRole('button', { name: 'Shortcut' }).first().click();
   await app.getButton('Command').click();
@@ -155,20 +153,16 @@ test('a new phrase survives a restart and runs its action', async ({
 
 test('closing a changed phrase asks first and keeps the text', async ({
   app,
-  page,
   voice,
 }) => {
   await voice.launchWithCommands();
-  await voice.openCommands();
-  await app.getButton('New phrase').click();
-  const phraseField = page.getByRole('textbox', { name: 'When I say' });
-  await phraseField.fill('Lights on');
+  await voice.startNewPhrase('Lights on');
 
   await app.getButton('Cancel').click();
   await app.getButton('Keep editing').click();
 
   await expect(app.getButton('Keep editing')).toBeHidden();
-  await expect(phraseField).toHaveValue('Lights on');
+  await expect(voice.getPhraseField()).toHaveValue('Lights on');
 });
 
 test('a deleted phrase can be restored', async ({ app, page, voice }) => {
@@ -178,7 +172,22 @@ test('a deleted phrase can be restored', async ({ app, page, voice }) => {
   await app.getButton('Delete').click();
   await expect(page.getByText('No phrases yet')).toBeVisible();
 
-  await app.getButton('Undo').click();
+  await page.getByRole('alert').getByRole('button', { name: 'Undo' }).click();
 
   await expect(page.getByRole('button', { name: 'Lights on' })).toBeVisible();
+});
+
+test('a suggested key gives its action to a new phrase', async ({
+  app,
+  page,
+  voice,
+}) => {
+  await voice.launchWithCommands();
+
+  await voice.startNewPhrase('Grab this', 'Copy');
+  await app.getButton('Save').click();
+
+  await expect(page.getByRole('button', { name: 'Grab this' })).toContainText(
+    '⌘C',
+  );
 });

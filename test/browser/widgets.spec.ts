@@ -193,8 +193,8 @@ test('dragging a handle reorders the widgets', async ({
     records: { widgetSettings: buildWidgetSettings(WIDGET_KINDS) },
   });
   await widgets.openSettings();
-  const start = await getCenter(app.getButton('Reorder Prayer times'));
-  const end = await getCenter(app.getButton('Reorder Clock'));
+  const start = await getCenter(app.getButton('Reorder Clock'));
+  const end = await getCenter(app.getButton('Reorder Prayer times'));
 
   const finger = await touchscreen.press(start);
   await page.waitForFunction(() =>
@@ -204,7 +204,7 @@ test('dragging a handle reorders the widgets', async ({
   await finger.lift();
 
   await expect(page.getByRole('switch').first()).toHaveAccessibleName(
-    'Prayer times',
+    'Weather',
   );
 });
 

@@ -79,6 +79,21 @@ class VoiceScreens {
     await this.app.getButton(this.t('settings.links.voiceCommands')).click();
   }
 
+  async startNewPhrase(
+    phrase: string,
+    buttonName: string = this.t('voice.list.create'),
+  ) {
+    await this.openCommands();
+    await this.app.getButton(buttonName).click();
+    await this.getPhraseField().fill(phrase);
+  }
+
+  getPhraseField() {
+    return this.app.page.getByRole('textbox', {
+      name: this.t('voice.editor.phrase'),
+    });
+  }
+
   getMic() {
     return this.app.getButton(this.t('voice.mic.label'));
   }

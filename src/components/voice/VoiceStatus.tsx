@@ -29,6 +29,9 @@ const VoiceStatus = ({ variant, children }: VoiceStatusProps) => {
     }
   }, [announcement]);
 
+  if (!banner) {
+    return children;
+  }
   const action =
     session.phase === 'permissionDenied'
       ? {
@@ -36,10 +39,18 @@ const VoiceStatus = ({ variant, children }: VoiceStatusProps) => {
           onPress: () => device.openAppSettings(),
         }
       : undefined;
-  return banner ? (
-    <HeaderBanner variant={variant} {...banner} action={action} />
-  ) : (
-    children
+  // The narrow banner omits its detail, which here is the transcript.
+  const message =
+    variant === 'narrow' && banner.detail
+      ? `${banner.message}\n${banner.detail}`
+      : banner.message;
+  return (
+    <HeaderBanner
+      variant={variant}
+      {...banner}
+      message={message}
+      action={action}
+    />
   );
 };
 

@@ -27,6 +27,7 @@ export function useVoiceInput(): VoiceInput {
     } else {
       listeningRef.current?.cancel();
     }
+    listeningRef.current = null;
   }, []);
 
   const startInput = useCallback(() => {

@@ -23,7 +23,6 @@ import {
 } from './validateDraft';
 
 interface CommandEditorProps {
-  /** A draft without an action is a new command. */
   original: CommandDraft;
 }
 
@@ -38,10 +37,9 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
   const [step, setStep] = useState<'form' | 'picker' | 'discard' | 'closed'>(
     'form',
   );
-  const storedCommand = original.action && {
-    ...original,
-    action: original.action,
-  };
+  const [storedCommand] = useState(() =>
+    commands.find(({ id }) => id === original.id),
+  );
 
   const applyChange = (change: Partial<CommandDraft>) => {
     setDraft(current => ({ ...current, ...change }));

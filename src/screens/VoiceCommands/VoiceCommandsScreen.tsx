@@ -13,11 +13,13 @@ import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectVoiceCommands } from '../../store/voice/selectors';
+import type { Action } from '../../types/action';
 import { createId } from '../../utils/id';
 import { filterByQuery } from '../../utils/text';
 import CommandEditor from './CommandEditor';
 import CommandListHeader from './CommandListHeader';
 import CommandRow from './CommandRow';
+import KeySuggestions from './KeySuggestions';
 import type { CommandDraft } from './validateDraft';
 import VoiceGuide from './VoiceGuide';
 
@@ -33,10 +35,16 @@ const VoiceCommandsScreen = () => {
     (original: CommandDraft) => setEdit({ key: createId(), original }),
     [],
   );
-  const handleCreate = () => {
+  const createCommand = (action?: Action) => {
     setQuery('');
-    startEdit({ id: createId(), phrase: '' });
+    startEdit({ id: createId(), phrase: '', action });
   };
+  const guide = (
+    <>
+      <VoiceGuide />
+      <KeySuggestions onSelect={createCommand} />
+    </>
+  );
 
   return (
     <Screen
@@ -53,7 +61,7 @@ const VoiceCommandsScreen = () => {
             icon={Plus}
             label={t('voice.list.create')}
             variant="filled"
-            onPress={handleCreate}
+            onPress={createCommand}
           />
         </View>
       }
@@ -84,7 +92,7 @@ const VoiceCommandsScreen = () => {
               />
             )
           }
-          ListFooterComponent={hasTwoPanes ? null : VoiceGuide}
+          ListFooterComponent={hasTwoPanes ? null : guide}
           ListFooterComponentStyle={styles.footer}
         />
         {hasTwoPanes && (
@@ -92,7 +100,7 @@ const VoiceCommandsScreen = () => {
             style={styles.fill}
             contentContainerStyle={styles.guide}
           >
-            <VoiceGuide />
+            {guide}
           </ScrollContent>
         )}
       </View>

@@ -49,6 +49,7 @@ const WidgetRow = ({
         <View style={styles.controls}>
           <Toggle label={name} isOn={isEnabled} onChange={onToggle} />
           <Pressable
+            testID="drag-handle"
             role="button"
             aria-label={t('widgets.list.reorder', { name })}
             accessibilityActions={[

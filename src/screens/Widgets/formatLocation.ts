@@ -1,6 +1,5 @@
+import { LEFT_TO_RIGHT_MARK } from '../../constants/textDirection';
 import type { WidgetLocation } from '../../types/widget';
-
-const LEFT_TO_RIGHT_MARK = '\u200e';
 
 /** Returns "Paris, France", or the coordinates of a location without a name. */
 export function formatLocation({

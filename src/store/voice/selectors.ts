@@ -33,12 +33,12 @@ function getVisibleLabel({ label, action }: Control, scenes: string[]): string {
 /** The keys of the focused pane come first, so they have priority when both panes have a label. */
 export const selectKeyCommands = createSelector(
   [selectFocusedPane, selectVisibleLayouts, selectScenes],
-  (focusedPane, layouts, scenes): SpokenCommand[] =>
+  (focusedPane, layouts, scenes) =>
     [...new Set([focusedPane.layout, ...layouts])]
       .flatMap(layout => layout.controls)
       .filter(({ type }) => type === 'key' || type === 'sceneKey')
       .map(control => ({
-        kind: 'control',
+        kind: 'control' as const,
         name: getVisibleLabel(control, scenes),
         control,
       })),

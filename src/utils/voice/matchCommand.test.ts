@@ -101,7 +101,7 @@ test.each<PhraseCase>([
 ])(
   'in %s, "%s" and "%s" never match although they are similar',
   (language, first, second) => {
-    expect(calculateSimilarity(first, second)).toBeGreaterThanOrEqual(0.8);
+    expect(calculateSimilarity(first, second, 0)).toBeGreaterThanOrEqual(80);
     expect(findCommand(first, [second], language)).toBeUndefined();
     expect(findCommand(second, [first], language)).toBeUndefined();
   },

@@ -4,7 +4,7 @@ import type { Vocabulary } from './vocabulary';
 
 export type PhraseIndex<Item> = { phrase: Phrase; item: Item }[];
 
-const MIN_SIMILARITY = 0.8;
+const MIN_SIMILARITY_PERCENT = 80;
 
 /** Of items that have the same phrase, the earliest is the one that matches. */
 export function createPhraseIndex<Item>(
@@ -31,19 +31,14 @@ function hasOwnLetter(phrase: Phrase, other: Phrase): boolean {
 }
 
 function canMatchFuzzily(first: Phrase, second: Phrase): boolean {
-  const lengthRatio =
-    Math.min(first.text.length, second.text.length) /
-    Math.max(first.text.length, second.text.length);
   return (
-    // The ratio is an upper bound of the similarity.
-    lengthRatio >= MIN_SIMILARITY &&
     first.contrastKey === second.contrastKey &&
     // Single letters enumerate as numbers do: "camera a" is not "camera b".
     !(hasOwnLetter(first, second) && hasOwnLetter(second, first))
   );
 }
 
-/** Returns the most similar item, unless it is below MIN_SIMILARITY or ties with a different phrase. */
+/** Returns the most similar item, unless it is below MIN_SIMILARITY_PERCENT or ties with a different phrase. */
 export function findFuzzyMatch<Item>(
   index: PhraseIndex<Item>,
   spoken: Phrase,
@@ -53,11 +48,15 @@ export function findFuzzyMatch<Item>(
     .map(({ phrase, item }) => ({
       phrase,
       item,
-      similarity: calculateSimilarity(phrase.text, spoken.text),
+      similarity: calculateSimilarity(
+        phrase.text,
+        spoken.text,
+        MIN_SIMILARITY_PERCENT,
+      ),
     }));
   const bestSimilarity = candidates.reduce(
     (best, { similarity }) => Math.max(best, similarity),
-    MIN_SIMILARITY,
+    MIN_SIMILARITY_PERCENT,
   );
   const [best, ...tied] = candidates.filter(
     ({ similarity }) => similarity === bestSimilarity,

@@ -1,25 +1,47 @@
-/** Returns the Levenshtein distance: the fewest insertions, deletions and substitutions. */
-function calculateEditDistance(first: string, second: string): number {
-  const row = Array.from({ length: second.length + 1 }, (_, index) => index);
-  for (let firstIndex = 0; firstIndex < first.length; firstIndex++) {
-    let diagonal = row[0];
-    row[0] = firstIndex + 1;
-    for (let secondIndex = 0; secondIndex < second.length; secondIndex++) {
+/**
+ * Returns the Levenshtein distance, or a value above `maxDistance` as soon as it exceeds that. Only
+ * the cells within `maxDistance` of the matrix's diagonal can contribute, so no others are calculated.
+ */
+function calculateEditDistance(
+  first: string,
+  second: string,
+  maxDistance: number,
+): number {
+  const row: number[] = [];
+  for (let column = 0; column <= second.length; column++) {
+    row.push(column);
+  }
+  for (let rowIndex = 1; rowIndex <= first.length; rowIndex++) {
+    const startColumn = Math.max(rowIndex - maxDistance, 1);
+    const endColumn = Math.min(rowIndex + maxDistance, second.length);
+    let diagonal = row[startColumn - 1];
+    let rowMinimum = rowIndex;
+    row[startColumn - 1] = rowIndex;
+    for (let column = startColumn; column <= endColumn; column++) {
       const substitution =
-        diagonal + (first[firstIndex] === second[secondIndex] ? 0 : 1);
-      diagonal = row[secondIndex + 1];
-      row[secondIndex + 1] = Math.min(
-        substitution,
-        diagonal + 1,
-        row[secondIndex] + 1,
-      );
+        diagonal + (first[rowIndex - 1] === second[column - 1] ? 0 : 1);
+      diagonal = row[column];
+      row[column] = Math.min(substitution, diagonal + 1, row[column - 1] + 1);
+      rowMinimum = Math.min(rowMinimum, row[column]);
+    }
+    if (rowMinimum > maxDistance) {
+      return rowMinimum;
     }
   }
   return row[second.length];
 }
 
-/** Returns the share of the longer text that needs no edit, from 0 to 1. */
-export function calculateSimilarity(first: string, second: string): number {
+/** Returns the percentage of the longer text that needs no edit, or 0 if that is below `minPercent`. */
+export function calculateSimilarity(
+  first: string,
+  second: string,
+  minPercent: number,
+): number {
   const length = Math.max(first.length, second.length, 1);
-  return (length - calculateEditDistance(first, second)) / length;
+  const maxDistance = Math.floor((length * (100 - minPercent)) / 100);
+  if (Math.abs(first.length - second.length) > maxDistance) {
+    return 0;
+  }
+  const distance = calculateEditDistance(first, second, maxDistance);
+  return distance > maxDistance ? 0 : (100 * (length - distance)) / length;
 }

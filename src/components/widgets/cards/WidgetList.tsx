@@ -6,8 +6,13 @@ import { SPACING } from '../../../constants/design';
 import { getContentSize, type WidgetProps } from './WidgetCard';
 import WidgetMessage, { type WidgetStatus } from './WidgetMessage';
 
+export interface WidgetListItem {
+  label: string;
+  value: string;
+}
+
 interface WidgetListProps extends WidgetProps {
-  items: { label: string; value: string }[];
+  items: WidgetListItem[];
   emptyStatus: WidgetStatus;
   /** Keeps each value beside its label even in a narrow card. */
   hasShortLabels?: boolean;

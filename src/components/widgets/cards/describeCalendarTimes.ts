@@ -1,12 +1,5 @@
-import type { TFunction } from 'i18next';
-import type { TimeFormat } from '../../../i18n/timeFormat';
 import type { CalendarEvent, Reminder } from '../../../types/widgetData';
-
-interface TimeContext {
-  t: TFunction;
-  timeFormat: TimeFormat;
-  nowMs: number;
-}
+import type { TimeContext } from './useTimeContext';
 
 /** Returns "Now", "15:00", "Mon 10:00", or the day of an all-day event. */
 export function describeEventStart(
