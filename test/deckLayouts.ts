@@ -5,7 +5,7 @@ import { buildControl, buildLayout } from './builders';
 /** The app that is in front when the stand-in computer starts. */
 export const FRONT_BUNDLE_ID = 'com.apple.Stickies';
 
-export const VOLUME_ACTION: Action = {
+const VOLUME_ACTION: Action = {
   kind: 'volume',
   payload: { command: 'level' },
 };

@@ -24,7 +24,7 @@ const WIDE_CHARACTERS = 'mwMW%@';
 /** Arrows, key symbols and East Asian scripts follow this code point. */
 const FIRST_FULL_WIDTH_CHARACTER = '\u2190';
 
-export interface KeyMetrics {
+interface KeyMetrics {
   /** The width available to the label and the hint. */
   textWidth: number;
   /** Each size is 0 if there is no room for that part. */

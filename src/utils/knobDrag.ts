@@ -5,7 +5,7 @@ import { calculateFineGain } from './steps';
 export const ENDLESS_STEP_DEGREES = 10;
 export const BOUNDED_SWEEP_DEGREES = 270;
 /** The rotation for each dp of a straight drag. */
-export const DEGREES_PER_DP = 1;
+const DEGREES_PER_DP = 1;
 
 const MIN_STEP_DEGREES = 1;
 const MAX_STEP_DEGREES = 45;
@@ -22,7 +22,7 @@ const UP: Point = { x: 0, y: -1 };
 const RIGHT: Point = { x: 1, y: 0 };
 
 /** One finger's drag on a knob. Points are relative to the knob's center. */
-export interface KnobDrag {
+interface KnobDrag {
   mode: 'undecided' | 'circular' | 'straight';
   start: Point;
   point: Point;

@@ -3,7 +3,7 @@ import type { Point } from '../types/deck';
 import { clamp } from './number';
 
 /** The distance, in dp, of one step of a pad with a shortcut for each direction. */
-export const PAD_STEP_LENGTH = 24;
+const PAD_STEP_LENGTH = 24;
 export const SCROLL_GAIN = 2;
 
 const TAP_SLOP = 5;

@@ -4,7 +4,7 @@ import { clamp } from './number';
 export const HYSTERESIS_STEPS = 0.2;
 
 /** A knob's or slider's continuous position, and the step that it has snapped to. Both count steps. */
-export interface StepPosition {
+interface StepPosition {
   position: number;
   stepIndex: number;
 }

@@ -16,7 +16,7 @@ export async function getCenter(locator: Locator): Promise<Point> {
 }
 
 /** One finger that is on the screen. */
-export class Finger {
+class Finger {
   constructor(
     private readonly devTools: CDPSession,
     private readonly activePoints: Map<number, Point>,

@@ -5,7 +5,7 @@ import { renderInApp } from '../../../test/renderInApp';
 import type { Control } from '../../types/layout';
 import type { ControlMode } from './controlProps';
 import ControlView from './ControlView';
-import { SETTLE_DURATION_MS } from './useReportedValue';
+import { SETTLE_DURATION_MS } from './useReportedStep';
 
 const advanceTime = (durationMs: number) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));

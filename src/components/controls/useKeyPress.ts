@@ -8,6 +8,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { i18n } from '../../i18n';
 import { setDeckMessage } from '../../store/deck/statusSlice';
+import type { DeckMessage } from '../../types/deck';
 import { startKeyPress, type KeyEffects } from '../../utils/keyPress';
 import type { ControlProps } from './controlProps';
 import { useTouchSession } from './useTouchSession';
@@ -34,15 +35,22 @@ export function useKeyPress(
   const isPressed = useSharedValue(false);
   const firstActivation = useRef({ controlId: '', timeMs: 0 });
 
+  function showMessage(message: DeckMessage | null): void {
+    if (mode === 'live') {
+      dispatch(setDeckMessage(message));
+    }
+  }
+
   const pressKey = useStableCallback(() =>
     openSession(() => {
       const release = startKeyPress(behavior, {
         runAction,
         onRepeat: () => playHaptic('tick'),
-        onConfirm: () => playHaptic('success'),
-        onAbandon: () =>
-          mode === 'live' &&
-          dispatch(setDeckMessage({ kind: 'holdToConfirm', label })),
+        onConfirm: () => {
+          playHaptic('success');
+          showMessage(null);
+        },
+        onAbandon: () => showMessage({ kind: 'holdToConfirm', label }),
       });
       playHaptic('press');
       return release;

@@ -1,16 +1,17 @@
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { getStateKey } from '../../utils/stateKeys';
+import type { RootState } from '../../store/types';
 import type { StepBatch } from '../../utils/steps';
-import {
-  findNearestStepIndex,
-  getStepValue,
-  type StepScale,
-} from '../../utils/stepScale';
+import { getStepValue } from '../../utils/stepScale';
 import type { ControlProps } from './controlProps';
 import { useDragSession } from './useDragSession';
-import { useReportedValue } from './useReportedValue';
+import {
+  selectReportedStepIndex,
+  useReportedStep,
+  type StepSource,
+} from './useReportedStep';
 
 /** A flick across a range of thousands must not queue more ticks than a motor can play. */
 const MAX_TICKS_PER_FRAME = 32;
@@ -27,20 +28,18 @@ interface StepOutput {
 /** Connects a knob's or slider's steps to the computer and to the haptic motor. */
 export function useStepOutput(
   props: ControlProps,
-  scale: StepScale | null,
+  source: StepSource,
   onReport: (stepIndex: number | null) => void,
 ): StepOutput {
+  const { scale } = source;
+  const store = useStore<RootState>();
   const playHaptic = useHaptics();
   const { beginDrag, endDrag, isDragging, sendMessage } = useDragSession(props);
-  const [settledStepIndex, setSettledStepIndex] = useState<number | null>(null);
+  const [settledStepIndex, setSettledStepIndex] = useState(() =>
+    selectReportedStepIndex(store.getState(), source),
+  );
 
-  const stateKey =
-    scale && props.mode === 'live'
-      ? getStateKey(props.control.action)
-      : undefined;
-  const startSettling = useReportedValue(stateKey, isDragging, value => {
-    const stepIndex =
-      scale && value !== null ? findNearestStepIndex(scale, value) : null;
+  const startSettling = useReportedStep(source, isDragging, stepIndex => {
     onReport(stepIndex);
     setSettledStepIndex(stepIndex);
   });

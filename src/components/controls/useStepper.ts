@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { getStateKey } from '../../utils/stateKeys';
 import {
   advanceSteps,
   createStepBatch,
@@ -35,7 +36,7 @@ export interface Stepper {
 }
 
 /** A live control whose value is unknown starts from its reset value, else from its minimum. */
-function getInitialStepIndex(
+function getDefaultStepIndex(
   { control, mode }: ControlProps,
   scale: StepScale | null,
 ): number {
@@ -46,28 +47,34 @@ function getInitialStepIndex(
 
 /** Returns the stepper, and the step at which it last came to rest, which is null while unknown. */
 export function useStepper(props: ControlProps): [Stepper, number | null] {
-  const { min, max, step } = props.control;
-  const scale = useMemo(
-    () => createStepScale({ min, max, step }),
-    [min, max, step],
+  const { min, max, step, action } = props.control;
+  const isLive = props.mode === 'live';
+  const stateKey = isLive ? getStateKey(action) : undefined;
+  const source = useMemo(
+    () => ({ scale: createStepScale({ min, max, step }), stateKey }),
+    [min, max, step, stateKey],
   );
-  const stepIndex = useSharedValue(getInitialStepIndex(props, scale));
+  const { scale } = source;
+  const isAlwaysKnown = scale === null || !isLive;
+  const { settledStepIndex, handleBegin, handleBatch, handleEnd } =
+    useStepOutput(props, source, reportedIndex =>
+      scheduleOnUI(applyReport, reportedIndex),
+    );
+  const stepIndex = useSharedValue(
+    settledStepIndex ?? getDefaultStepIndex(props, scale),
+  );
   const position = useSharedValue(0);
-  const isKnown = useSharedValue(scale === null || props.mode !== 'live');
+  const isKnown = useSharedValue(isAlwaysKnown || settledStepIndex !== null);
   const isTouched = useSharedValue(false);
   const pulse = useSharedValue(0);
 
-  const applyReport = (reportedIndex: number | null) => {
+  const applyReport = (reportedIndex: number | null): void => {
     'worklet';
     if (!isTouched.get()) {
-      isKnown.set(reportedIndex !== null);
+      isKnown.set(isAlwaysKnown || reportedIndex !== null);
       stepIndex.set(reportedIndex ?? stepIndex.get());
     }
   };
-  const { settledStepIndex, handleBegin, handleBatch, handleEnd } =
-    useStepOutput(props, scale, reportedIndex =>
-      scheduleOnUI(applyReport, reportedIndex),
-    );
   const { addToBatch, flushBatch } = useFrameBatch(
     mergeStepBatches,
     handleBatch,
