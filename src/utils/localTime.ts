@@ -1,6 +1,6 @@
 import { DAY_MS } from '../constants/time';
 
-export interface LocalTime {
+interface LocalTime {
   /** The calendar date, as the number of days since 1970-01-01. */
   epochDay: number;
   hour: number;

@@ -6,6 +6,7 @@ import { describeVariants } from '../harness/variants';
 import { expect, test } from '../harness/widgetFixtures';
 import { buildWidgetSettings } from '../widgetBuilders';
 
+const ALL_WIDGETS = { widgetSettings: buildWidgetSettings(WIDGET_KINDS) };
 /** Long enough for the stats graph to have a shape. */
 const STATS_HISTORY_DURATION_MS = 16_000;
 
@@ -19,7 +20,7 @@ describeVariants(({ t, captureScreen }) => {
   }) => {
     await app.launchPaired({
       apiUrl: server.url,
-      records: { widgetSettings: buildWidgetSettings(WIDGET_KINDS) },
+      records: ALL_WIDGETS,
     });
     await widgets.openSettings();
     await expect(widgets.getWidget('weather')).toContainText('°');
@@ -103,6 +104,20 @@ describeVariants(({ t, captureScreen }) => {
     }
   });
 
+  test.describe('with a 12-hour clock and Fahrenheit', () => {
+    test.use({ locale: 'en-US', timezoneId: 'America/Los_Angeles' });
+
+    test('deck and screensaver', async ({ app, page, server, widgets }) => {
+      await app.launchPaired({ apiUrl: server.url, records: ALL_WIDGETS });
+      await captureScreen(page, 'deck-12-hour');
+
+      await widgets.openSettings();
+      await widgets.openPreview();
+      await expect(widgets.getWidget('weather')).toContainText('61°');
+      await captureScreen(page, 'screensaver-12-hour');
+    });
+  });
+
   test('widget settings', async ({ app, page, server, widgets }) => {
     await app.launchPaired({ apiUrl: server.url });
     await widgets.openSettings();
@@ -156,7 +171,7 @@ describeVariants(({ t, captureScreen }) => {
       layouts: [
         buildLayout({ appBundleIds: [APPS.stickies.bundleId], controls }),
       ],
-      records: { widgetSettings: buildWidgetSettings(WIDGET_KINDS) },
+      records: ALL_WIDGETS,
     });
     await page.waitForTimeout(STATS_HISTORY_DURATION_MS / 4);
     await captureScreen(page, 'deck-widgets');
