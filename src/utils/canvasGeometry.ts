@@ -1,28 +1,35 @@
 import { MIN_TOUCH_SIZE } from '../constants/design';
 import type { Size } from '../types/common';
 import type { Point } from '../types/deck';
-import type { CellArea, GridSize } from '../types/layout';
+import type { CellArea, GridSize, Layout } from '../types/layout';
 import { isAreaInGrid, listCells } from './cellAreas';
-import { calculateControlFrame, type GridGeometry } from './gridGeometry';
+import {
+  calculateControlFrame,
+  calculateGridGeometry,
+  type GridGeometry,
+} from './gridGeometry';
 import { clamp } from './number';
 
 /** The part of a control that a finger drags. */
 export type DragHandle = 'body' | 'topLeft' | 'bottomRight';
 
-const ENLARGED_CELL_SIDE = 50;
+const ENLARGED_CELL: Size = { width: 48, height: 54 };
 
-/** Returns the size at which every cell can be touched, or null if they already can in `viewport`. */
-export function calculateEnlargedSize(
-  { width, height, cellWidth, cellHeight, gap }: GridGeometry,
-  viewport: Size,
-): Size | null {
-  if (Math.min(cellWidth, cellHeight) + gap >= MIN_TOUCH_SIZE) {
-    return null;
-  }
+export function areCellsTouchable(layout: Layout, size: Size): boolean {
+  const { cellWidth, cellHeight, gap } = calculateGridGeometry(layout, size);
+  return Math.min(cellWidth, cellHeight) + gap >= MIN_TOUCH_SIZE;
+}
+
+/** Returns a size with touchable cells. It is wider than `viewport` only if wrapping is not enough. */
+export function calculateEnlargedSize(layout: Layout, viewport: Size): Size {
+  const { width, height, cellWidth, cellHeight } = calculateGridGeometry(
+    layout,
+    { ...viewport, height: Infinity },
+  );
   return {
-    width: Math.max((width * ENLARGED_CELL_SIDE) / cellWidth, viewport.width),
+    width: Math.max((width * ENLARGED_CELL.width) / cellWidth, viewport.width),
     height: Math.max(
-      (height * ENLARGED_CELL_SIDE) / cellHeight,
+      (height * ENLARGED_CELL.height) / cellHeight,
       viewport.height,
     ),
   };

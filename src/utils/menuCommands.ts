@@ -98,7 +98,7 @@ export function findCommandPairs(
   );
 }
 
-function findIconForTitle(title: string): string | undefined {
+export function findIconForTitle(title: string): string | undefined {
   const text = title.toLowerCase();
   return (
     ICONS_BY_TITLE.find(([pattern]) => pattern.test(text))?.[1] ??

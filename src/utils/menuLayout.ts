@@ -7,6 +7,7 @@ import { assignApp } from './layoutApps';
 import { createEmptyLayout } from './layoutDrafts';
 import {
   findCommandPairs,
+  findIconForTitle,
   isDestructiveCommand,
   listMenuCommands,
   suggestIcon,
@@ -20,6 +21,9 @@ const KNOB_CELLS: Cell[] = [
   { row: 2, col: 4 },
   { row: 0, col: 6 },
 ];
+
+/** Red is reserved for destructive commands. */
+const MENU_TINTS = TINTS.filter(tint => tint !== 'red');
 
 /** Ranks a command without a shortcut after every command that has one. */
 const NO_SHORTCUT_RANK = 10;
@@ -35,6 +39,7 @@ function createKnob(
     w: 2,
     h: 2,
     label: label.slice(0, MAX_LABEL_LENGTH),
+    icon: findIconForTitle(label),
     action: { kind: 'shortcut', payload: { decrease, increase } },
   };
 }
@@ -45,6 +50,7 @@ function createKey(
   menuIndex: number,
 ): Control {
   const { path, title, shortcut } = command;
+  const isDestructive = isDestructiveCommand(command);
   // A shortcut works in both states of a "Show …" and "Hide …" item, and a menu path does not.
   const label = shortcut
     ? title.replace(/^(show|hide|toggle|enter) /i, '')
@@ -56,8 +62,8 @@ function createKey(
     ...SINGLE_CELL,
     label: label.slice(0, MAX_LABEL_LENGTH),
     icon: suggestIcon(command) ?? (shortcut ? 'command' : 'menu'),
-    tint: TINTS[menuIndex % TINTS.length],
-    behavior: isDestructiveCommand(command) ? 'confirm' : undefined,
+    tint: isDestructive ? 'red' : MENU_TINTS[menuIndex % MENU_TINTS.length],
+    behavior: isDestructive ? 'confirm' : undefined,
     action: shortcut
       ? { kind: 'shortcut', payload: { keys: shortcut } }
       : { kind: 'menu', payload: { path } },

@@ -48,8 +48,13 @@ export class LayoutScreens {
     return this.getButton(this.t('deck.edit')).click();
   }
 
-  openMenuDraft() {
-    return this.page
+  /** Where the deck's toolbar is collapsed, its menu has the offer. */
+  async openMenuDraft() {
+    const menuButton = this.page.getByTestId('toolbar-menu');
+    if (await menuButton.isVisible()) {
+      await menuButton.click();
+    }
+    await this.page
       .getByRole('button', { name: this.t('deck.makeLayout') })
       .click();
   }

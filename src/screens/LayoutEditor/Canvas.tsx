@@ -7,7 +7,10 @@ import LeftToRight from '../../components/LeftToRight';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/design';
 import type { Size } from '../../types/common';
 import type { Cell } from '../../types/layout';
-import { calculateEnlargedSize } from '../../utils/canvasGeometry';
+import {
+  areCellsTouchable,
+  calculateEnlargedSize,
+} from '../../utils/canvasGeometry';
 import { calculateGridGeometry } from '../../utils/gridGeometry';
 import AddControlSheet from './AddControlSheet';
 import CanvasGrid from './CanvasGrid';
@@ -36,13 +39,12 @@ const Canvas = ({ editor, size }: CanvasProps) => {
     ...viewport,
     height: viewport.height - MIN_TOUCH_SIZE,
   };
-  const enlargedSize = calculateEnlargedSize(
-    calculateGridGeometry(editor.layout, viewport),
-    viewportAboveChip,
-  );
-  const isScrollable = enlargedSize !== null && !isOverview;
-  const fittedSize = enlargedSize ? viewportAboveChip : viewport;
-  const gridSize = isScrollable ? enlargedSize : fittedSize;
+  const isCrowded = !areCellsTouchable(editor.layout, viewport);
+  const isScrollable = isCrowded && !isOverview;
+  const visibleSize = isCrowded ? viewportAboveChip : viewport;
+  const gridSize = isScrollable
+    ? calculateEnlargedSize(editor.layout, visibleSize)
+    : visibleSize;
   const geometry = calculateGridGeometry(editor.layout, gridSize);
 
   return (
@@ -77,7 +79,7 @@ const Canvas = ({ editor, size }: CanvasProps) => {
           </ScrollView>
         </ScrollView>
       </LeftToRight>
-      {enlargedSize && (
+      {isCrowded && (
         <View style={styles.zoom}>
           <Chip
             label={t(

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ButtonRow from '../../components/ButtonRow';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import Section from '../../components/Section';
 import { formatNameList } from '../../i18n/describeLayout';
 import type { GridSize, Layout } from '../../types/layout';
 import { resizeGrid, type GridResize } from '../../utils/layoutEdits';
@@ -41,7 +40,7 @@ const GridSizeField = ({ layout, onChange }: GridSizeFieldProps) => {
     getControlName(t, control),
   );
   return (
-    <Section label={t('layoutEditor.grid.title')}>
+    <>
       <ButtonRow>
         <GridStepper
           dimension="rows"
@@ -64,7 +63,7 @@ const GridSizeField = ({ layout, onChange }: GridSizeFieldProps) => {
         onConfirm={handleConfirm}
         onCancel={() => setIsConfirming(false)}
       />
-    </Section>
+    </>
   );
 };
 

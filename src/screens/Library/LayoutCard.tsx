@@ -71,7 +71,7 @@ const LayoutCard = memo(
           <AppIcon layout={layout} size={40} />
           <View style={styles.labels}>
             <View style={styles.title}>
-              <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+              <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
                 {layout.name}
               </Text>
               {isOnDeck && <Icon icon={CircleCheck} size={16} tone="accent" />}

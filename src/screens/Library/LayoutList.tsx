@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,6 +46,7 @@ const LayoutList = memo(
       [index, query, filter, columnCount],
     );
 
+    const [isScrolled, setIsScrolled] = useState(false);
     const listRef = useRef<FlatList<LibraryRow>>(null);
     useEffect(() => {
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -64,8 +65,8 @@ const LayoutList = memo(
           />
         )}
         <View style={styles.row}>
-          {layouts.map(layout => (
-            <View key={layout.id} style={{ width: cardWidth }}>
+          {layouts.map((layout, columnIndex) => (
+            <View key={columnIndex} style={{ width: cardWidth }}>
               <LayoutCard
                 layout={layout}
                 labelQuery={sectionName === 'labelMatches' ? query : undefined}
@@ -83,11 +84,16 @@ const LayoutList = memo(
         ref={listRef}
         testID="layout-list"
         data={rows}
-        keyExtractor={row => row.layouts[0].id}
+        // Keys are positions, so a keystroke updates the mounted cards instead of replacing them.
+        keyExtractor={(_row, rowIndex) => String(rowIndex)}
         renderItem={({ item }) => renderRow(item)}
         initialNumToRender={isTablet ? 4 : 9}
         maxToRenderPerBatch={isTablet ? 1 : 9}
-        windowSize={5}
+        // Until the list scrolls, a keystroke renders only the rows in view.
+        windowSize={isScrolled ? 5 : 1.2}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > 0)
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListEmptyComponent={

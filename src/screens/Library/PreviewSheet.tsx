@@ -30,7 +30,8 @@ interface PreviewSheetProps {
 
 /** The height of the sheet's title, commands and insets. */
 const RESERVED_HEIGHT = 360;
-const MIN_PREVIEW_HEIGHT = 240;
+/** At these heights, the labels of a built-in layout are still legible. */
+const MIN_PREVIEW_HEIGHT = { landscape: 240, portrait: 360 };
 
 const PreviewSheet = ({
   isOpen,
@@ -46,7 +47,10 @@ const PreviewSheet = ({
     Math.min(width, MAX_COLUMN_WIDTH) - 2 * (SPACING.gutter + SPACING.gap);
   const geometry = calculateGridGeometry(layout, {
     width: previewWidth,
-    height: Math.max(height - RESERVED_HEIGHT, MIN_PREVIEW_HEIGHT),
+    height: Math.max(
+      height - RESERVED_HEIGHT,
+      MIN_PREVIEW_HEIGHT[isLandscape ? 'landscape' : 'portrait'],
+    ),
   });
   const closeAndRun = (command: (layout: Layout) => void) => () => {
     onClose();
