@@ -18,6 +18,9 @@ interface CommandTileProps {
   onPress(): void;
 }
 
+/** Five tiles share a phone's width, so larger text would break inside a word. */
+const MAX_FONT_SCALE = 1.15;
+
 /** A button with its label under its icon, which shares a row equally with its siblings. */
 const CommandTile = ({
   icon,
@@ -41,6 +44,7 @@ const CommandTile = ({
         variant="label"
         numberOfLines={2}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.label, !isDashed && styles.smallLabel]}
       >
         {label}

@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.small,
-    paddingHorizontal: SPACING.card,
+    padding: SPACING.small,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderRadius: RADIUS.card,

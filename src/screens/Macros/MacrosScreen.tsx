@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import Plus from 'lucide-react-native/icons/plus';
+import { FlatList, StyleSheet } from 'react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import SearchField from '../../components/SearchField';
+import SearchAddBar from '../../components/SearchAddBar';
 import { SPACING } from '../../constants/design';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -57,20 +55,13 @@ const MacrosScreen = ({ navigation }: ScreenProps<'Macros'>) => {
     <Screen
       title={t('macros.title')}
       bottomBar={
-        <View style={styles.bar}>
-          <SearchField
-            placeholder={t('macros.list.search')}
-            value={searchText}
-            style={styles.search}
-            onChange={setSearchText}
-          />
-          <IconButton
-            icon={Plus}
-            label={t('macros.list.create')}
-            variant="filled"
-            onPress={() => createMacro(query.slice(0, MAX_NAME_LENGTH))}
-          />
-        </View>
+        <SearchAddBar
+          placeholder={t('macros.list.search')}
+          query={searchText}
+          addLabel={t('macros.list.create')}
+          onQueryChange={setSearchText}
+          onAdd={() => createMacro(query.slice(0, MAX_NAME_LENGTH))}
+        />
       }
     >
       <FlatList
@@ -110,8 +101,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter - CELL_PADDING,
     paddingBottom: SPACING.gutter,
   },
-  bar: { flexDirection: 'row', gap: SPACING.gap },
-  search: { flex: 1 },
 });
 
 export default MacrosScreen;
