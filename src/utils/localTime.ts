@@ -7,20 +7,28 @@ interface LocalTime {
   minute: number;
 }
 
+/** Hermes on iOS knows these zones only by their former names, which every engine accepts. */
+const TIME_ZONE_ALIASES = new Map([['Asia/Kolkata', 'Asia/Calcutta']]);
+
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
+function createZoneFormat(timeZone?: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone: timeZone && (TIME_ZONE_ALIASES.get(timeZone) ?? timeZone),
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hour12: false,
+  });
+}
+
 function getZoneFormat(timeZone: string): Intl.DateTimeFormat {
+  // Hermes can reject the name of the device's own zone, such as US/Pacific, which is its default.
   const format =
     formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      hour12: false,
-    });
+    createZoneFormat(isKnownTimeZone(timeZone) ? timeZone : undefined);
   formatsByTimeZone.set(timeZone, format);
   return format;
 }
@@ -54,7 +62,7 @@ export function formatEpochDay(
 /** A device whose time zone database is old can lack a zone that the server reports. */
 export function isKnownTimeZone(timeZone: string): boolean {
   try {
-    getZoneFormat(timeZone);
+    createZoneFormat(timeZone);
     return true;
   } catch {
     return false;
