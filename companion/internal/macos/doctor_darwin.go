@@ -27,6 +27,7 @@ var probes = []struct {
 	{"Screen lock", func(context.Context) (string, error) { return fmt.Sprint("locked is ", IsScreenLocked()), nil }},
 	{"Front app", func(context.Context) (string, error) { return describeApp(getFrontApp(getWorkspace())).Name, nil }},
 	{"Pointer position", func(context.Context) (string, error) { return fmt.Sprintf("%+v", readPointerPosition()), nil }},
+	{"Clicks since start-up", func(context.Context) (string, error) { return fmt.Sprint(countSystemClicks()), nil }},
 	{"Displays", func(context.Context) (string, error) { return describeValue(listDisplays()) }},
 	{"Volume", func(ctx context.Context) (string, error) { return describeValue(Volume{}.ReadVolume(ctx)) }},
 	{"Keyboard layout", probeKeyboardLayout},

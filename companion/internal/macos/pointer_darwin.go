@@ -10,19 +10,24 @@ import (
 )
 
 const (
-	fieldClickCount = 1
-	fieldDeltaX     = 4
-	fieldDeltaY     = 5
+	fieldEventNumber = 0
+	fieldClickCount  = 1
+	fieldDeltaX      = 4
+	fieldDeltaY      = 5
 
 	scrollUnitPixel  = 0
 	scrollUnitLine   = 1
 	scrollWheelCount = 2
+
+	sourceStateHIDSystem    = 1
+	eventTypeOtherMouseDown = 25
 )
 
 var (
 	createEmptyEvent = native.DeclareFunction[func(source native.ID) native.ID](native.CoreGraphics, "CGEventCreate")
 	getEventLocation = native.DeclareFunction[func(event native.ID) native.Point](native.CoreGraphics, "CGEventGetLocation")
 	setEventField    = native.DeclareFunction[func(event native.ID, field uint32, value int64)](native.CoreGraphics, "CGEventSetIntegerValueField")
+	countEvents      = native.DeclareFunction[func(sourceState int32, eventType uint32) uint32](native.CoreGraphics, "CGEventSourceCounterForEventType")
 	createMouseEvent = native.DeclareFunction[func(
 		source native.ID, eventType uint32, position native.Point, button uint32,
 	) native.ID](native.CoreGraphics, "CGEventCreateMouseEvent")
@@ -47,8 +52,14 @@ var eventsByButton = map[pointer.Button]buttonEvents{
 
 // Pointer implements pointer.Driver.
 type Pointer struct {
-	mutex sync.Mutex
-	cache positionCache
+	mutex  sync.Mutex
+	cache  positionCache
+	clicks clickHistory
+}
+
+// NewPointer returns a pointer that has posted no click.
+func NewPointer() *Pointer {
+	return &Pointer{clicks: clickHistory{}}
 }
 
 // MovePointer implements pointer.Driver.
@@ -60,8 +71,7 @@ func (p *Pointer) MovePointer(deltaX, deltaY int, heldButton pointer.Button) err
 		}
 		start := p.cache.getPosition(readPointerPosition)
 		end := clampToDisplays(clicktext.Point{X: start.X + float64(deltaX), Y: start.Y + float64(deltaY)}, displays)
-		events := eventsByButton[heldButton]
-		return p.postMouseEvent(events.move, events.number, end, map[uint32]int{fieldDeltaX: deltaX, fieldDeltaY: deltaY})
+		return p.postMouseEvent(eventsByButton[heldButton].move, heldButton, end, deltaX, deltaY)
 	})
 }
 
@@ -74,7 +84,7 @@ func (p *Pointer) PostButton(event pointer.ButtonEvent) error {
 func (p *Pointer) ClickAt(point clicktext.Point) error {
 	return p.runOperation(func() error {
 		return errors.Join(
-			p.postMouseEvent(eventsByButton[noButton].move, 0, point, nil),
+			p.postMouseEvent(eventsByButton[noButton].move, noButton, point, 0, 0),
 			p.postButtonEvent(pointer.ButtonEvent{Button: pointer.ButtonLeft, IsDown: true, ClickCount: 1}, point),
 			p.postButtonEvent(pointer.ButtonEvent{Button: pointer.ButtonLeft, ClickCount: 1}, point),
 		)
@@ -109,23 +119,31 @@ func (p *Pointer) runOperation(operation func() error) error {
 }
 
 func (p *Pointer) postButtonEvent(event pointer.ButtonEvent, position clicktext.Point) error {
-	events := eventsByButton[event.Button]
-	eventType := events.up
+	eventType := eventsByButton[event.Button].up
 	if event.IsDown {
-		eventType = events.down
+		eventType = eventsByButton[event.Button].down
+		p.clicks.recordClick(event, countSystemClicks())
 	}
-	return p.postMouseEvent(eventType, events.number, position, map[uint32]int{fieldClickCount: event.ClickCount})
+	return p.postMouseEvent(eventType, event.Button, position, 0, 0)
 }
 
-func (p *Pointer) postMouseEvent(eventType, buttonNumber uint32, position clicktext.Point, fields map[uint32]int) error {
-	event := createMouseEvent(getEventSource(), eventType, native.Point(position), buttonNumber)
+func (p *Pointer) postMouseEvent(eventType uint32, button pointer.Button, position clicktext.Point, deltaX, deltaY int) error {
+	event := createMouseEvent(getEventSource(), eventType, native.Point(position), eventsByButton[button].number)
 	if event != 0 {
-		for field, value := range fields {
-			setEventField(event, field, int64(value))
-		}
+		setEventField(event, fieldEventNumber, int64(p.clicks[button].eventNumber))
+		setEventField(event, fieldClickCount, int64(p.clicks[button].count))
+		setEventField(event, fieldDeltaX, int64(deltaX))
+		setEventField(event, fieldDeltaY, int64(deltaY))
 		p.cache.storePosition(position)
 	}
 	return postEvent(event, heldModifierFlags.Load())
+}
+
+func countSystemClicks() (clickCount int) {
+	for _, eventType := range []uint32{eventsByButton[pointer.ButtonLeft].down, eventsByButton[pointer.ButtonRight].down, eventTypeOtherMouseDown} {
+		clickCount += int(countEvents(sourceStateHIDSystem, eventType))
+	}
+	return clickCount
 }
 
 func readPointerPosition() clicktext.Point {
