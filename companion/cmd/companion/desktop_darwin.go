@@ -20,8 +20,8 @@ func init() {
 	runtime.LockOSThread()
 }
 
-func runOnMainThread(run func() error) error {
-	return macos.RunApplication(run)
+func runApplication(run func() error) {
+	macos.RunApplication(run, exitProcess)
 }
 
 func openDesktop(*storage.Directory) (desktop, error) {
@@ -32,7 +32,7 @@ func openDesktop(*storage.Directory) (desktop, error) {
 	if err := errors.Join(nameError, versionError, directoryError, agentError); err != nil {
 		return desktop{}, err
 	}
-	prompt, pointer := &macos.PairingPrompt{}, &macos.Pointer{}
+	prompt, pointer := &macos.PairingPrompt{}, macos.NewPointer()
 	platform := companion.Platform{
 		ComputerName:    computerName,
 		OSVersion:       osVersion,

@@ -15,9 +15,9 @@ import (
 	"maccontrolpad/companion/internal/x11"
 )
 
-// runOnMainThread calls run, because X11 has no main-thread rule.
-func runOnMainThread(run func() error) error {
-	return run()
+// runApplication needs no event loop, because X11 has no main-thread rule.
+func runApplication(run func() error) {
+	exitProcess(run())
 }
 
 func openDesktop(dataDirectory *storage.Directory) (desktop, error) {

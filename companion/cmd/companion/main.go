@@ -1,6 +1,6 @@
 // Command companion receives the actions of paired decks and performs them on this computer.
 //
-// Each operating system supplies runOnMainThread, openDesktop and runDoctor.
+// Each operating system supplies runApplication, openDesktop and runDoctor.
 package main
 
 import (
@@ -30,10 +30,15 @@ Flags:
 `
 
 func main() {
-	if err := runOnMainThread(runCommand); err != nil {
+	runApplication(runCommand)
+}
+
+func exitProcess(err error) {
+	if err != nil {
 		fmt.Fprintln(os.Stderr, "companion:", err)
 		os.Exit(1)
 	}
+	os.Exit(0)
 }
 
 func runCommand() error {

@@ -4,18 +4,20 @@ import (
 	"context"
 	"errors"
 	"os"
+	"syscall"
 	"time"
 
 	"maccontrolpad/companion/internal/macos/native"
 )
 
 const (
-	activationPolicyAccessory   = 1
-	eventTypeApplicationDefined = 15
+	activationPolicyAccessory = 1
 	// activityAllowingSleep is NSActivityUserInitiatedAllowingIdleSystemSleep.
 	activityAllowingSleep = 0x00EFFFFF
 	launchdProcessID      = 1
-	stopInterval          = 100 * time.Millisecond
+	quitSelector          = "handleQuitEvent:"
+	// exitDelay lets the system deliver the last key-ups, because posting is asynchronous.
+	exitDelay = 100 * time.Millisecond
 )
 
 var (
@@ -24,8 +26,12 @@ var (
 	setActivationPolicy = native.DeclareMethod[func(application native.ID, policy int) bool](applicationClass, "setActivationPolicy:")
 	activateApplication = native.DeclareMethod[func(application native.ID, ignoresOtherApps bool)](applicationClass, "activateIgnoringOtherApps:")
 	runEventLoop        = native.DeclareMethod[func(native.ID)](applicationClass, "run")
-	stopEventLoop       = native.DeclareMethod[func(application, sender native.ID)](applicationClass, "stop:")
-	queueEvent          = native.DeclareMethod[func(application, event native.ID, isAtStart bool)](applicationClass, "postEvent:atStart:")
+
+	eventManagerClass = native.DeclareClass(native.Foundation, "NSAppleEventManager")
+	getEventManager   = native.DeclareClassMethod[func() native.ID](eventManagerClass, "sharedAppleEventManager")
+	setEventHandler   = native.DeclareMethod[func(
+		manager, handler native.ID, selector native.Selector, eventClass, eventID uint32,
+	)](eventManagerClass, "setEventHandler:andSelector:forEventClass:andEventID:")
 
 	processInfoClass = native.DeclareClass(native.Foundation, "NSProcessInfo")
 	getProcessInfo   = native.DeclareClassMethod[func() native.ID](processInfoClass, "processInfo")
@@ -38,27 +44,39 @@ var (
 	runAlert       = native.DeclareMethod[func(native.ID) int](alertClass, "runModal")
 )
 
-// RunApplication runs AppKit's event loop until run, which it calls in a goroutine, returns. The
-// calling goroutine must be locked to the main thread.
-func RunApplication(run func() error) error {
-	return native.RunInPool(func() error {
+// RunApplication runs AppKit's event loop, calls run in a goroutine, and passes its result to
+// exitProcess. The calling goroutine must be locked to the main thread.
+func RunApplication(run func() error, exitProcess func(error)) {
+	err := native.RunInPool(func() error {
 		application := getApplication()
 		setActivationPolicy(application, activationPolicyAccessory)
 		// Without an activity, App Nap would delay presses and heartbeats.
 		native.Retain(beginActivity(getProcessInfo(), activityAllowingSleep, native.CreateString("Answering decks")))
-
-		results := make(chan error, 1)
+		// The loop installs AppKit's own handler as it starts, so ours must come later.
+		native.PostToMainThread(handleQuitEvents)
+		// The process exits without stopping the loop, which an open menu would prevent.
 		go func() {
-			results <- reportFailure(run())
-			// The first interval lets the system deliver the last key-ups. The request is repeated,
-			// because an open menu or a loop that has not started consumes it.
-			for range time.Tick(stopInterval) {
-				native.PostToMainThread(requestStop)
-			}
+			err := reportFailure(run())
+			time.Sleep(exitDelay)
+			exitProcess(err)
 		}()
 		runEventLoop(application)
-		return <-results
+		return errors.New("the event loop stopped")
 	})
+	exitProcess(err)
+}
+
+// handleQuitEvents turns a quit request from System Settings, Activity Monitor or a logout into
+// SIGTERM. AppKit would exit at once, with keys still held.
+func handleQuitEvents() error {
+	handler, err := native.CreateHandler("MacControlPadQuitHandler", native.HandlerMethods{
+		quitSelector: func(native.ID) error { return syscall.Kill(os.Getpid(), syscall.SIGTERM) },
+	})
+	if err != nil {
+		return err
+	}
+	setEventHandler(getEventManager(), handler, native.GetHandlerSelector(quitSelector), encodeFourCharacters("aevt"), encodeFourCharacters("quit"))
+	return nil
 }
 
 // reportFailure also shows err in an alert if launchd started the app, which then has no terminal.
@@ -74,11 +92,4 @@ func reportFailure(err error) error {
 		runAlert(alert)
 		return nil
 	}))
-}
-
-// requestStop also queues an event, because the loop checks for a stop only after it has handled one.
-func requestStop() error {
-	stopEventLoop(getApplication(), 0)
-	queueEvent(getApplication(), createOtherEvent(eventTypeApplicationDefined, native.Point{}, 0, 0, 0, 0, 0, 0, 0), true)
-	return nil
 }

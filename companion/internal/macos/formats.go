@@ -1,6 +1,7 @@
 package macos
 
 import (
+	"encoding/binary"
 	"regexp"
 	"strings"
 
@@ -41,4 +42,8 @@ func encodeTXTRecord(entries []string) []byte {
 		record = append(append(record, byte(len(entry))), entry...)
 	}
 	return record
+}
+
+func encodeFourCharacters(code string) uint32 {
+	return binary.BigEndian.Uint32([]byte(code))
 }

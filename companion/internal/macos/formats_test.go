@@ -33,3 +33,7 @@ func TestScriptErrorIsClassifiedByItsLastNumber(t *testing.T) {
 func TestTXTEntriesArePrefixedWithTheirByteLength(t *testing.T) {
 	require.Equal(t, "\x04id=7\x07name=é", string(encodeTXTRecord([]string{"id=7", "name=é"})))
 }
+
+func TestFourCharacterCodeHasItsFirstCharacterInTheHighByte(t *testing.T) {
+	require.Equal(t, uint32(0x766D7663), encodeFourCharacters("vmvc"))
+}

@@ -2,7 +2,6 @@ package macos
 
 import (
 	"context"
-	"encoding/binary"
 	"fmt"
 	"math"
 	"time"
@@ -111,8 +110,4 @@ func (p audioProperty) accessValue(object uint32, access func(*audioAddress) (st
 		return fmt.Errorf("access property %q of audio device %d: status %d", p.selector, object, status)
 	}
 	return nil
-}
-
-func encodeFourCharacters(code string) uint32 {
-	return binary.BigEndian.Uint32([]byte(code))
 }

@@ -20,6 +20,7 @@ var encodingsByKind = map[reflect.Kind]string{
 	reflect.Bool:    "Bc",
 	reflect.Int16:   "sS",
 	reflect.Int32:   "iI",
+	reflect.Uint32:  "iI",
 	reflect.Int:     "qQ",
 	reflect.Uint64:  "qQ",
 	reflect.Float64: "d",

@@ -21,7 +21,7 @@ func TestMatchingSignaturesAreAccepted(t *testing.T) {
 		"Vv @ :":                           func(uintptr, uintptr) {},
 		"@ # : r*":                         func(uintptr, uintptr, string) uintptr { return 0 },
 		"c @? o^@":                         func(uintptr, *uintptr) bool { return false },
-		"B Q s d":                          func(int, int16, float64) bool { return false },
+		"B Q s I d":                        func(int, int16, uint32, float64) bool { return false },
 		"{CGRect={CGPoint=dd}{CGSize=dd}}": func() testRect { return testRect{} },
 		"^{__CGEvent=} {_NSRange=QQ}":      func(struct{ Location, Length int }) uintptr { return 0 },
 	} {
