@@ -12,6 +12,9 @@ const (
 	jisUnderscoreKeyCode = 0x5E
 )
 
+// screenshotDigits are the keys that macOS itself takes when Shift and Command are held.
+const screenshotDigits = "345"
+
 // modifierStates holds the modifier bits of UCKeyTranslate, which are not CGEventFlags.
 var modifierStates = map[keyboard.Modifiers]uint32{keyboard.Command: 1, keyboard.Shift: 2, keyboard.Alt: 8}
 
@@ -20,10 +23,17 @@ type keyTranslator func(code uint16, modifierState uint32) string
 
 // buildLayout returns the Base and Command keymaps of one keyboard layout.
 func buildLayout(translateKey keyTranslator) keyboard.Layout {
-	return keyboard.Layout{
+	layout := keyboard.Layout{
 		Base:    buildKeymap(translateKey, 0, []keyboard.Modifiers{0, keyboard.Shift, keyboard.Alt, keyboard.Alt | keyboard.Shift}),
 		Command: buildKeymap(translateKey, keyboard.Command, []keyboard.Modifiers{0, keyboard.Shift}),
 	}
+	// Where digits need Shift, as in AZERTY, adding it would turn "cmd+3" into a screenshot.
+	for _, digit := range screenshotDigits {
+		if position, found := layout.FindPosition(digit, keyboard.Command); found {
+			layout.Command[digit] = keyboard.Position{Code: position.Code}
+		}
+	}
+	return layout
 }
 
 // buildKeymap gives each character its position on the first of levels that produces it.

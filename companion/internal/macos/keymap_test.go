@@ -47,3 +47,11 @@ func TestCommandShortcutUsesTheCommandLayerOfDvorakQwerty(t *testing.T) {
 
 	require.Equal(t, keyboard.Position{Code: 0x08}, actual)
 }
+
+func TestCommandThreeOnAFrenchLayoutIsNotTheScreenshotShortcut(t *testing.T) {
+	french := keyTable{0: {0x14: `"`}, 1: {0x14: `"`}, 2: {0x14: "3"}, 3: {0x14: "3"}}
+
+	actual, _ := buildLayout(french.translateKey).FindPosition('3', keyboard.Command)
+
+	require.Equal(t, keyboard.Position{Code: 0x14}, actual)
+}
