@@ -13,6 +13,7 @@ const activationSelector = "handleActivation:"
 var (
 	getActivationName     = native.DeclareConstant(native.AppKit, "NSWorkspaceDidActivateApplicationNotification")
 	getNotificationAppKey = native.DeclareConstant(native.AppKit, "NSWorkspaceApplicationKey")
+	getMenuBarOwner       = native.DeclareMethod[func(native.ID) native.ID](workspaceClass, "menuBarOwningApplication")
 	getNotificationCenter = native.DeclareMethod[func(native.ID) native.ID](workspaceClass, "notificationCenter")
 	getUserInfo           = native.DeclareMethod[func(native.ID) native.ID](native.DeclareClass(native.Foundation, "NSNotification"), "userInfo")
 
@@ -60,6 +61,8 @@ func observeActivations(latestApp chan apps.App) error {
 		return err
 	}
 	addObserver(getNotificationCenter(getWorkspace()), observer, native.GetHandlerSelector(activationSelector), getActivationName(), 0)
+	// The companion itself can be in front just after it is opened, but never owns the menu bar.
+	reportApp(getMenuBarOwner(getWorkspace()))
 	reportApp(getFrontApp(getWorkspace()))
 	return nil
 }

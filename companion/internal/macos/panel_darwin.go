@@ -46,6 +46,7 @@ var (
 	setLabelFont      = native.DeclareMethod[func(label, font native.ID)](textFieldClass, "setFont:")
 	setLabelAlignment = native.DeclareMethod[func(label native.ID, alignment int)](textFieldClass, "setAlignment:")
 	setLabelFrame     = native.DeclareMethod[func(label native.ID, frame native.Rect)](textFieldClass, "setFrame:")
+	setUsesFrame      = native.DeclareMethod[func(native.ID, bool)](textFieldClass, "setTranslatesAutoresizingMaskIntoConstraints:")
 
 	addSubview    = native.DeclareMethod[func(view, subview native.ID)](native.DeclareClass(native.AppKit, "NSView"), "addSubview:")
 	getSystemFont = native.DeclareClassMethod[func(size float64) native.ID](native.DeclareClass(native.AppKit, "NSFont"), "systemFontOfSize:")
@@ -98,6 +99,7 @@ func (p *messagePanel) addLabel(fontSize float64, frame native.Rect) native.ID {
 	label := createLabel(native.CreateString(""))
 	setLabelFont(label, getSystemFont(fontSize))
 	setLabelAlignment(label, alignmentCenter)
+	setUsesFrame(label, true)
 	setLabelFrame(label, frame)
 	addSubview(getContentView(p.window), label)
 	return label

@@ -9,7 +9,12 @@ import (
 	"maccontrolpad/companion/internal/macos/native"
 )
 
-const recognitionLevelAccurate = 0
+const (
+	recognitionLevelAccurate = 0
+	// textRequestRevision is the first that detects the language. The default revision follows the SDK
+	// version in the binary, for which Go records an earlier macOS.
+	textRequestRevision = 3
+)
 
 // textRange is an NSRange, in UTF-16 units.
 type textRange struct {
@@ -21,6 +26,7 @@ var (
 
 	textRequestClass     = native.DeclareClass(native.Vision, "VNRecognizeTextRequest")
 	createTextRequest    = native.DeclareClassMethod[func() native.ID](textRequestClass, "new")
+	setRequestRevision   = native.DeclareMethod[func(request native.ID, revision int)](textRequestClass, "setRevision:")
 	setRecognitionLevel  = native.DeclareMethod[func(request native.ID, level int)](textRequestClass, "setRecognitionLevel:")
 	setLanguageDetection = native.DeclareMethod[func(request native.ID, isEnabled bool)](textRequestClass, "setAutomaticallyDetectsLanguage:")
 	getRequestResults    = native.DeclareMethod[func(native.ID) native.ID](textRequestClass, "results")
@@ -62,6 +68,7 @@ func performTextRequest(path string) (observations []native.ID, err error) {
 		return nil, fmt.Errorf("read capture %s: the file is missing or unreadable", path)
 	}
 	request := native.Autorelease(createTextRequest())
+	setRequestRevision(request, textRequestRevision)
 	setRecognitionLevel(request, recognitionLevelAccurate)
 	setLanguageDetection(request, true)
 	handler := native.Autorelease(initializeImageHandler(allocateImageHandler(), data, native.CreateEmptyDictionary()))
