@@ -26,6 +26,10 @@ const (
 
 var errNoMeeting = protocol.Errorf(protocol.CodeNotFound, "Zoom Meeting")
 
+// standardMenuTitles are never searched for meeting items, because each item costs Zoom a round trip
+// in every poll.
+var standardMenuTitles = []string{"zoom.us", "Zoom Workplace", "File", "Edit", "View", "Window", "Help"}
+
 // meetingToggle is an item of the Meeting menu. Its title names the next action, and so the state.
 type meetingToggle struct {
 	stateKey      string
@@ -140,6 +144,9 @@ func listMeetingItems(menuBar accessibility.Element) ([]accessibility.Node, erro
 		return menu.ListItems(meetingMenu)
 	}
 	for _, candidate := range menus {
+		if hasTitle(candidate, standardMenuTitles...) {
+			continue
+		}
 		items, err := menu.ListItems(candidate)
 		if err != nil {
 			return nil, err

@@ -79,6 +79,13 @@ func TestMeetingStateComesFromMenuTitles(t *testing.T) {
 	require.Equal(t, expected, f.zoom.readValues(t.Context()))
 }
 
+func TestPollOutsideAMeetingSkipsTheStandardMenus(t *testing.T) {
+	f := newZoomFixture()
+	f.menuBar.Children = []*accessibilitytest.Element{accessibilitytest.NewMenu("Window", accessibilitytest.NewItem("Mute audio", nil))}
+
+	require.Equal(t, state.Values{"zoom.inMeeting": false}, f.zoom.readValues(t.Context()))
+}
+
 func TestMuteByTheHostIsReportedAndThenUnknownWhenUnreadable(t *testing.T) {
 	f := newZoomFixture("Mute audio")
 	require.Equal(t, false, f.zoom.readValues(t.Context())["zoom.muted"])

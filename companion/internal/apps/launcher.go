@@ -73,11 +73,7 @@ func (l Launcher) launchApp(ctx context.Context, requested App) error {
 	if requested == (App{}) {
 		return protocol.Errorf(protocol.CodeInvalid, "launch needs bundleId, name or url")
 	}
-	candidates, err := l.listApps(ctx)
-	if err != nil {
-		return err
-	}
-	app, err := findApp(candidates, requested)
+	app, err := l.resolveApp(ctx, requested)
 	if err != nil {
 		return err
 	}
@@ -90,6 +86,22 @@ func (l Launcher) launchApp(ctx context.Context, requested App) error {
 	action.ReplaceTarget(ctx, &target)
 	l.waitUntilInFront(ctx, target, launchTimeout)
 	return ctx.Err()
+}
+
+// resolveApp scans the installed apps, which is slow, only if no running app has the bundle id.
+func (l Launcher) resolveApp(ctx context.Context, requested App) (App, error) {
+	runningApps, err := l.Driver.ListRunningApps(ctx)
+	if err != nil {
+		return App{}, err
+	}
+	if app, isRunning := findTargetApp(protocol.Target{BundleIDs: []string{requested.BundleID}}, runningApps...); isRunning && app.BundleID != "" {
+		return app, nil
+	}
+	candidates, err := l.listApps(ctx)
+	if err != nil {
+		return App{}, err
+	}
+	return findApp(candidates, requested)
 }
 
 // findApp prefers the bundle id, and the last name among the matches of a prefix, which is the newest

@@ -50,6 +50,12 @@ func TestLaunchRefusesWhatItCannotIdentify(t *testing.T) {
 	require.Empty(t, desktop.TakeEvents())
 }
 
+func TestLaunchOfARunningAppScansNoInstalledApps(t *testing.T) {
+	launcher, desktop := createLauncher()
+	require.NoError(t, runLaunch(t.Context(), launcher, `{"bundleId":"com.apple.Safari"}`))
+	require.Zero(t, desktop.scanCount.Load())
+}
+
 func TestLaunchReturnsOnceTheAppIsInFront(t *testing.T) {
 	launcher, _ := createLauncher()
 	require.NoError(t, runLaunch(t.Context(), launcher, `{"name":"Safari"}`))

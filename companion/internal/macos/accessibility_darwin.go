@@ -58,7 +58,7 @@ func (Accessibility) RequirePermission() error {
 // InspectApp implements accessibility.Driver.
 func (Accessibility) InspectApp(ctx context.Context, bundleID string, inspect func(accessibility.App) error) error {
 	return native.RunInPool(func() error {
-		app, err := findRunningApp(bundleID)
+		app, err := requireRunningApp(bundleID)
 		if err != nil {
 			return err
 		}

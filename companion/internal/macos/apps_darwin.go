@@ -71,8 +71,10 @@ func (Apps) ListInstalledApps(ctx context.Context) ([]apps.App, error) {
 // ListRunningApps implements apps.Driver.
 func (Apps) ListRunningApps(context.Context) ([]apps.App, error) {
 	return native.ReadInPool(func() (running []apps.App) {
-		for _, app := range listRegularApps() {
-			running = append(running, describeApp(app))
+		for _, app := range native.ReadArray(getRunningApps(getWorkspace())) {
+			if getAppBundleID(app) != 0 && hasDockIcon(app) {
+				running = append(running, describeApp(app))
+			}
 		}
 		return running
 	})
@@ -87,7 +89,7 @@ func (Apps) LaunchApp(ctx context.Context, bundleID string) error {
 // and "open" makes some apps open a new window.
 func (a Apps) ActivateApp(ctx context.Context, bundleID string) error {
 	return native.RunInPool(func() error {
-		app, err := findRunningApp(bundleID)
+		app, err := requireRunningApp(bundleID)
 		if err != nil {
 			return err
 		}
@@ -103,22 +105,30 @@ func (Apps) OpenURL(ctx context.Context, address string) error {
 	return runOpen(ctx, address)
 }
 
-// listRegularApps returns the NSRunningApplication of each app that has a Dock icon and a bundle id.
-func listRegularApps() (regularApps []native.ID) {
-	for _, app := range native.ReadArray(getRunningApps(getWorkspace())) {
-		if getActivationPolicy(app) == activationPolicyRegular && getAppBundleID(app) != 0 {
-			regularApps = append(regularApps, app)
-		}
-	}
-	return regularApps
+// hasDockIcon takes a round trip to Launch Services.
+func hasDockIcon(app native.ID) bool {
+	return getActivationPolicy(app) == activationPolicyRegular
 }
 
-// findRunningApp prefers the front app, because several processes can share a bundle id.
-func findRunningApp(bundleID string) (native.ID, error) {
-	for _, app := range append([]native.ID{getFrontApp(getWorkspace())}, listRegularApps()...) {
-		if app != 0 && apps.MatchBundleID(bundleID, native.ReadString(getAppBundleID(app))) {
-			return app, nil
+// findRunningApp returns an NSRunningApplication, or 0. It prefers the front app, because several
+// processes can share a bundle id.
+func findRunningApp(bundleID string) native.ID {
+	isMatch := func(app native.ID) bool { return apps.MatchBundleID(bundleID, native.ReadString(getAppBundleID(app))) }
+	if frontApp := getFrontApp(getWorkspace()); frontApp != 0 && isMatch(frontApp) {
+		return frontApp
+	}
+	for _, app := range native.ReadArray(getRunningApps(getWorkspace())) {
+		if isMatch(app) && hasDockIcon(app) {
+			return app
 		}
+	}
+	return 0
+}
+
+// requireRunningApp returns CodeNotRunning with the app's display name.
+func requireRunningApp(bundleID string) (native.ID, error) {
+	if app := findRunningApp(bundleID); app != 0 {
+		return app, nil
 	}
 	name := bundleID
 	if path := findBundlePath(bundleID); path != "" {

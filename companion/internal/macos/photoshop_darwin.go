@@ -46,10 +46,8 @@ type Photoshop struct{}
 
 // IsRunning implements appcommand.PhotoshopDriver.
 func (Photoshop) IsRunning() bool {
-	return native.RunInPool(func() error {
-		_, err := findRunningApp(appcommand.PhotoshopBundleID)
-		return err
-	}) == nil
+	isRunning, _ := native.ReadInPool(func() bool { return findRunningApp(appcommand.PhotoshopBundleID) != 0 })
+	return isRunning
 }
 
 // IsScriptingGranted implements appcommand.PhotoshopDriver.
