@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"testing/synctest"
 	"time"
 
 	"github.com/stretchr/testify/require"
@@ -55,14 +56,16 @@ func TestDeltasBehindASlowExecutorAreSummedIntoOneCall(t *testing.T) {
 }
 
 func TestValuesBehindASlowExecutorEndOnTheLast(t *testing.T) {
-	f := startSlowControl(t)
-	for value := 40; value <= 70; value++ {
-		f.sendMovement("value", "slow", fmt.Sprint(`"value":`, value))
-	}
-	f.waitUntilReceived()
-	time.Sleep(lateDelay)
-	close(f.unblock)
-	f.requireCalls("slow value 70")
+	synctest.Test(t, func(t *testing.T) {
+		f := startSlowControl(t)
+		for value := 40; value <= 70; value++ {
+			f.sendMovement("value", "slow", fmt.Sprint(`"value":`, value))
+		}
+		f.waitUntilReceived()
+		time.Sleep(lateDelay)
+		close(f.unblock)
+		f.requireCalls("slow value 70")
+	})
 }
 
 func TestSlowControlDelaysNoOtherControl(t *testing.T) {
@@ -73,28 +76,32 @@ func TestSlowControlDelaysNoOtherControl(t *testing.T) {
 }
 
 func TestStepsStayOnTheirSideOfAHeldModifier(t *testing.T) {
-	f := startFixture(t)
-	f.bindControls(encodeControl("jog", encodeAction("input", "jog")))
-	f.blockInputQueue()
-	f.sendMovement("knob", "jog", `"delta":1`)
-	f.startAction(encodeAction("input", "shift"), phaseDown)
-	f.sendMovement("knob", "jog", `"delta":2`)
-	f.sendMovement("knob", "jog", `"delta":3`)
-	f.waitUntilReceived()
-	close(f.unblock)
-	f.requireCalls("jog delta 1", "shift down", "jog delta 5")
+	synctest.Test(t, func(t *testing.T) {
+		f := startFixture(t)
+		f.bindControls(encodeControl("jog", encodeAction("input", "jog")))
+		f.blockInputQueue()
+		f.sendMovement("knob", "jog", `"delta":1`)
+		f.startAction(encodeAction("input", "shift"), phaseDown)
+		f.sendMovement("knob", "jog", `"delta":2`)
+		f.sendMovement("knob", "jog", `"delta":3`)
+		f.waitUntilReceived()
+		close(f.unblock)
+		f.requireCalls("jog delta 1", "shift down", "jog delta 5")
+	})
 }
 
 func TestStepsThatWaitedTooLongAreDropped(t *testing.T) {
-	f := startFixture(t)
-	f.bindControls(encodeControl("jog", encodeAction("input", "jog")))
-	f.blockInputQueue()
-	f.sendMovement("knob", "jog", `"delta":4`)
-	f.waitUntilReceived()
-	time.Sleep(lateDelay)
-	close(f.unblock)
-	f.runAction(encodeAction("input", "next"))
-	f.requireCalls("next run")
+	synctest.Test(t, func(t *testing.T) {
+		f := startFixture(t)
+		f.bindControls(encodeControl("jog", encodeAction("input", "jog")))
+		f.blockInputQueue()
+		f.sendMovement("knob", "jog", `"delta":4`)
+		f.waitUntilReceived()
+		time.Sleep(lateDelay)
+		close(f.unblock)
+		f.runAction(encodeAction("input", "next"))
+		f.requireCalls("next run")
+	})
 }
 
 func TestBindReplacesEarlierControls(t *testing.T) {
@@ -146,11 +153,13 @@ func TestInvalidMovementNamesItsCause(t *testing.T) {
 }
 
 func TestRepeatedControlErrorIsReportedOnce(t *testing.T) {
-	f := startFixture(t)
-	f.bindControls(encodeControl("first", encodeAction("menu", "")), encodeControl("second", encodeAction("menu", "")))
-	for _, controlID := range []string{"first", "first", "second"} {
-		f.sendMovement("knob", controlID, `"delta":1`)
-	}
-	require.Contains(t, f.deck.WaitForMessage("controlError"), "first")
-	require.Contains(t, f.deck.WaitForMessage("controlError"), "second")
+	synctest.Test(t, func(t *testing.T) {
+		f := startFixture(t)
+		f.bindControls(encodeControl("first", encodeAction("menu", "")), encodeControl("second", encodeAction("menu", "")))
+		for _, controlID := range []string{"first", "first", "second"} {
+			f.sendMovement("knob", controlID, `"delta":1`)
+		}
+		require.Contains(t, f.deck.WaitForMessage("controlError"), "first")
+		require.Contains(t, f.deck.WaitForMessage("controlError"), "second")
+	})
 }

@@ -3,6 +3,7 @@ package action_test
 import (
 	"fmt"
 	"testing"
+	"testing/synctest"
 	"time"
 
 	"github.com/stretchr/testify/require"
@@ -16,13 +17,15 @@ const (
 )
 
 func TestInputRunsInTheOrderSent(t *testing.T) {
-	f := startFixture(t)
-	var expected []string
-	for index := range 20 {
-		f.startAction(encodeAction("input", fmt.Sprint(index)))
-		expected = append(expected, fmt.Sprint(index, " run"))
-	}
-	f.requireCalls(expected...)
+	synctest.Test(t, func(t *testing.T) {
+		f := startFixture(t)
+		var expected []string
+		for index := range 20 {
+			f.startAction(encodeAction("input", fmt.Sprint(index)))
+			expected = append(expected, fmt.Sprint(index, " run"))
+		}
+		f.requireCalls(expected...)
+	})
 }
 
 func TestSlowActionDelaysNoOtherAction(t *testing.T) {
@@ -33,17 +36,19 @@ func TestSlowActionDelaysNoOtherAction(t *testing.T) {
 }
 
 func TestPressThatWaitedTooLongIsDropped(t *testing.T) {
-	for kind, delay := range map[string]time.Duration{"input": lateDelay, "ordered": 2100 * time.Millisecond} {
-		f := startFixture(t)
-		f.startAction(encodeBlockingAction(kind, "blocker"))
-		f.requireCalls("blocker run")
-		id := f.startAction(encodeAction(kind, "delete"))
-		f.waitUntilReceived()
-		time.Sleep(delay)
-		close(f.unblock)
-		require.Equal(t, protocol.CodeTimeout, f.deck.WaitForResult(id).Error, kind)
-		require.Empty(t, f.calls)
-	}
+	synctest.Test(t, func(t *testing.T) {
+		for kind, delay := range map[string]time.Duration{"input": lateDelay, "ordered": 2100 * time.Millisecond} {
+			f := startFixture(t)
+			f.startAction(encodeBlockingAction(kind, "blocker"))
+			f.requireCalls("blocker run")
+			id := f.startAction(encodeAction(kind, "delete"))
+			f.waitUntilReceived()
+			time.Sleep(delay)
+			close(f.unblock)
+			require.Equal(t, protocol.CodeTimeout, f.deck.WaitForResult(id).Error, kind)
+			require.Empty(t, f.calls)
+		}
+	})
 }
 
 func TestRepeatedIDRunsOnce(t *testing.T) {
@@ -128,15 +133,17 @@ func TestUpWaitsForASlowDown(t *testing.T) {
 }
 
 func TestLateUpStillReleases(t *testing.T) {
-	f := startFixture(t)
-	f.runAction(encodeAction("input", "shift"), phaseDown)
-	f.requireCalls("shift down")
-	f.blockInputQueue()
-	f.startAction(encodeAction("input", "shift"), phaseUp)
-	f.waitUntilReceived()
-	time.Sleep(lateDelay)
-	close(f.unblock)
-	f.requireCalls("shift up")
+	synctest.Test(t, func(t *testing.T) {
+		f := startFixture(t)
+		f.runAction(encodeAction("input", "shift"), phaseDown)
+		f.requireCalls("shift down")
+		f.blockInputQueue()
+		f.startAction(encodeAction("input", "shift"), phaseUp)
+		f.waitUntilReceived()
+		time.Sleep(lateDelay)
+		close(f.unblock)
+		f.requireCalls("shift up")
+	})
 }
 
 func TestDisconnectReleasesHolds(t *testing.T) {
@@ -147,9 +154,11 @@ func TestDisconnectReleasesHolds(t *testing.T) {
 }
 
 func TestHoldsAboveTheLimitAreRefused(t *testing.T) {
-	f := startFixture(t)
-	for range 32 {
-		require.True(t, f.runAction(encodeAction("input", "shift"), phaseDown).OK)
-	}
-	require.Equal(t, "more than 32 actions are held", f.runAction(encodeAction("input", "shift"), phaseDown).Detail)
+	synctest.Test(t, func(t *testing.T) {
+		f := startFixture(t)
+		for range 32 {
+			require.True(t, f.runAction(encodeAction("input", "shift"), phaseDown).OK)
+		}
+		require.Equal(t, "more than 32 actions are held", f.runAction(encodeAction("input", "shift"), phaseDown).Detail)
+	})
 }

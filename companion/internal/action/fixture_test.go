@@ -49,7 +49,7 @@ func startFixture(t *testing.T) *fixture {
 	action.Register(f.engine, "sequence", action.Executor[[]protocol.Action]{Run: f.runSequence})
 	hub := linktest.NewHub()
 	hub.OnConnect(f.engine.Attach)
-	f.deck = linktest.StartServer(t, hub).ConnectDeck(t)
+	f.deck = linktest.ConnectInMemory(t, hub)
 	return f
 }
 

@@ -39,6 +39,11 @@ func StartPairing(address string) (*Pairing, error) {
 	if err != nil {
 		return nil, err
 	}
+	return StartPairingOnSocket(socket)
+}
+
+// StartPairingOnSocket is StartPairing on an open socket, which it closes after an error.
+func StartPairingOnSocket(socket *websocket.Conn) (*Pairing, error) {
 	pairingID := uuid.NewString()
 	challenge, err := ExchangeHandshake(socket, protocol.Handshake{Type: "pairStart", Version: protocol.Version, PairingID: pairingID})
 	if err != nil {
@@ -80,6 +85,11 @@ func Connect(address string, credentials channel.Credentials) (*Connection, erro
 	if err != nil {
 		return nil, err
 	}
+	return ConnectOnSocket(socket, credentials)
+}
+
+// ConnectOnSocket is Connect on an open socket, which it closes after an error.
+func ConnectOnSocket(socket *websocket.Conn, credentials channel.Credentials) (*Connection, error) {
 	opening := protocol.Handshake{Type: "connect", Version: protocol.Version, PairingID: credentials.PairingID}
 	if err := socket.WriteJSON(opening); err != nil {
 		socket.Close()

@@ -13,5 +13,5 @@ func ConnectDeck(t testing.TB, registerActions func(*action.Engine)) *linktest.D
 	engine, hub := action.NewEngine(), linktest.NewHub()
 	registerActions(engine)
 	hub.OnConnect(engine.Attach)
-	return linktest.StartServer(t, hub).ConnectDeck(t)
+	return linktest.ConnectInMemory(t, hub)
 }

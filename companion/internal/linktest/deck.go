@@ -1,6 +1,7 @@
 package linktest
 
 import (
+	"context"
 	"encoding/json"
 	"fmt"
 	"slices"
@@ -50,11 +51,16 @@ func Connect(t testing.TB, address string, credentials channel.Credentials) *Dec
 	t.Helper()
 	connection, err := deckclient.Connect(address, credentials)
 	require.NoError(t, err)
+	return startDeck(t, connection, credentials)
+}
+
+func startDeck(t testing.TB, connection *deckclient.Connection, credentials channel.Credentials) *Deck {
+	t.Helper()
 	deck := &Deck{Credentials: credentials, t: t, connection: connection, incoming: make(chan link.Message, incomingBufferSize)}
 	t.Cleanup(deck.Close)
 	deck.Send(`{"t":"hello","deviceName":"Test deck"}`)
 	go deck.receiveMessages()
-	go deck.sendHeartbeats()
+	go deck.sendHeartbeats(t.Context())
 	deck.WaitForMessage("pong")
 	return deck
 }
@@ -162,8 +168,12 @@ func (d *Deck) receiveMessages() {
 	}
 }
 
-func (d *Deck) sendHeartbeats() {
+func (d *Deck) sendHeartbeats(ctx context.Context) {
 	for d.connection.Send([]byte(`{"t":"ping"}`)) == nil {
-		time.Sleep(pingInterval)
+		select {
+		case <-time.After(pingInterval):
+		case <-ctx.Done():
+			return
+		}
 	}
 }

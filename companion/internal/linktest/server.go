@@ -38,9 +38,14 @@ func OpenDirectory(t testing.TB) *storage.Directory {
 // StartServer serves hub, whose OnConnect listeners must already be registered.
 func StartServer(t testing.TB, hub *link.Hub) *Server {
 	t.Helper()
-	registry, err := pairing.OpenRegistry(OpenDirectory(t))
-	require.NoError(t, err)
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	return serveListener(t, hub, listener)
+}
+
+func serveListener(t testing.TB, hub *link.Hub, listener net.Listener) *Server {
+	t.Helper()
+	registry, err := pairing.OpenRegistry(OpenDirectory(t))
 	require.NoError(t, err)
 	prompt := &Prompt{}
 	server := &link.Server{Registry: registry, Pairing: pairing.NewManager(registry, prompt), Hub: hub}
@@ -62,7 +67,11 @@ func (s *Server) StartPairing(t testing.TB) *deckclient.Pairing {
 // PairDeck pairs a new deck with the displayed code.
 func (s *Server) PairDeck(t testing.TB) channel.Credentials {
 	t.Helper()
-	started := s.StartPairing(t)
+	return s.completePairing(t, s.StartPairing(t))
+}
+
+func (s *Server) completePairing(t testing.TB, started *deckclient.Pairing) channel.Credentials {
+	t.Helper()
 	credentials, err := started.SubmitCode(s.Prompt.Code())
 	require.NoError(t, err)
 	_, _, err = started.Socket.ReadMessage()
