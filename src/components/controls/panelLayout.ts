@@ -33,9 +33,10 @@ export function calculatePanelLayout(frame: ControlFrameProps): PanelLayout {
     padding,
     labelSize,
     labelHeight,
+    // A read-out's font size derives from this size, and Android throws unless it is positive.
     content: {
-      width: width - 2 * padding,
-      height: height - 2 * padding - labelHeight,
+      width: Math.max(width - 2 * padding, 1),
+      height: Math.max(height - 2 * padding - labelHeight, 1),
     },
   };
 }

@@ -34,7 +34,7 @@ export function calculateSliderLayout(
   const readoutHeight = readoutSize * 1.7;
   const length = isVertical
     ? content.height - readoutHeight
-    : content.width - 2 * Math.max(padding, labelSize * 0.7);
+    : content.width - labelSize * 1.4;
   const thumbBreadth = isVertical
     ? Math.min(content.width * 0.66, 64)
     : Math.min(content.height * 0.76, 56);
