@@ -24,7 +24,7 @@ export function calculateSliderLayout(
   scale: StepScale | null,
 ): SliderLayout {
   const { control, width, height } = frame;
-  const { content, labelSize, padding } = calculatePanelLayout(frame);
+  const { content, labelSize } = calculatePanelLayout(frame);
   const isVertical =
     control.h === control.w ? height >= width : control.h > control.w;
   const characterCount = measureReadoutLength(scale);
