@@ -45,12 +45,17 @@ function listScreenProblems(theme: Theme) {
 }
 
 function listHeaderProblems(theme: Theme) {
-  const { text, textSecondary, accent, background, backgroundGradient } =
-    deriveTokens(theme).deck;
-  return listLowPairs(
-    { text, textSecondary, accent },
-    backgroundGradient ?? { background },
-  );
+  const { deck, tones } = deriveTokens(theme);
+  const { text, textSecondary, accent } = deck;
+  const backgrounds = deck.backgroundGradient ?? [deck.background];
+  return [
+    ...listLowPairs({ text, textSecondary, accent }, backgrounds),
+    ...listLowPairs(
+      { icon: tones.neutral.foreground },
+      backgrounds,
+      MIN_GRAPHIC_CONTRAST,
+    ),
+  ];
 }
 
 function listControlProblems(theme: Theme) {

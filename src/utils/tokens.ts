@@ -1,6 +1,7 @@
 import {
   BLACK,
   DANGER_HUE,
+  MIN_GRAPHIC_CONTRAST,
   MIN_TEXT_CONTRAST,
   TINT_HUES,
   WHITE,
@@ -116,17 +117,32 @@ function deriveHueTones(accent: string, surfaces: Surfaces) {
   };
 }
 
-/** Text follows the key text, unless that is as dark or as light as the background. */
-function deriveTextColors(
+/**
+ * Returns the key text, unless that is as dark or as light as the background. The buttons of the
+ * deck's header draw it directly on the theme's background, so it must be visible there too.
+ */
+function selectTextHue(
   keyText: string,
-  { background, input }: Surfaces,
-  tones: Tone[],
-) {
-  const backgrounds = [background, input, ...tones.map(tone => tone.surface)];
+  background: string,
+  deck: DeckTokens,
+): string {
   const hue =
     isDarkColor(keyText) === isDarkColor(background)
       ? mixColors(selectContrastingColor(background), background, 0.1)
       : keyText;
+  return ensureContrastOnAll(
+    hue,
+    deck.backgroundGradient ?? [deck.background],
+    MIN_GRAPHIC_CONTRAST,
+  );
+}
+
+function deriveTextColors(
+  hue: string,
+  { background, input }: Surfaces,
+  tones: Tone[],
+) {
+  const backgrounds = [background, input, ...tones.map(tone => tone.surface)];
   const text = ensureContrastOnAll(hue, backgrounds, MIN_PRIMARY_TEXT_CONTRAST);
   const dimmed = mixColors(text, background, 0.36);
   return {
@@ -142,9 +158,10 @@ export function deriveTokens(theme: Theme): Tokens {
   const { background, input } = surfaces;
   const isDark = isDarkColor(background);
   const contrasting = selectContrastingColor(background);
+  const deck = deriveDeckTokens(theme);
   const tones = deriveHueTones(accent, surfaces);
   const { text, textSecondary } = deriveTextColors(
-    keyText,
+    selectTextHue(keyText, background, deck),
     surfaces,
     Object.values(tones),
   );
@@ -173,6 +190,6 @@ export function deriveTokens(theme: Theme): Tokens {
         onForeground: selectContrastingColor(text),
       },
     },
-    deck: deriveDeckTokens(theme),
+    deck,
   };
 }

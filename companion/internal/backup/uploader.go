@@ -4,7 +4,6 @@ import (
 	"context"
 	"crypto/sha256"
 	"encoding/hex"
-	"fmt"
 	"hash"
 	"sync"
 	"time"
@@ -16,11 +15,8 @@ import (
 	"maccontrolpad/companion/internal/storage"
 )
 
-const (
-	// maxChunkBytes keeps a chunk within one link message even if JSON escapes each byte as six.
-	maxChunkBytes       = 128 << 10
-	maxDeviceNameLength = 100
-)
+// maxChunkBytes keeps a chunk within one link message even if JSON escapes each byte as six.
+const maxChunkBytes = 128 << 10
 
 type writeRequest struct {
 	Index int    `json:"index"`
@@ -81,7 +77,7 @@ func (u *uploader) commitUpload(_ context.Context, request commitRequest) (any, 
 	return nil, u.store.addSnapshot(snapshot{
 		ID:         uuid.NewString(),
 		PairingID:  u.session.PairingID,
-		DeviceName: fmt.Sprintf("%.*s", maxDeviceNameLength, u.session.DeviceName),
+		DeviceName: u.session.DeviceName,
 		SavedAt:    time.Now().UTC().Truncate(time.Second),
 		ChunkCount: u.chunkCount,
 		Counts:     request.Counts,

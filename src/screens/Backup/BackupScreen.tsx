@@ -13,6 +13,7 @@ import { selectBackupStatus } from '../../store/backup/selectors';
 import { backUpDevice } from '../../store/backup/thunks';
 import { selectIsConnected } from '../../store/connection/selectors';
 import DeviceSection from './DeviceSection';
+import ExplanationSection from './ExplanationSection';
 import ListPlaceholder from './ListPlaceholder';
 import RestoreSheet from './RestoreSheet';
 import SnapshotList from './SnapshotList';
@@ -62,6 +63,7 @@ const BackupScreen = () => {
             </Section>
           )}
         </Columns>
+        <ExplanationSection />
       </ScrollContent>
       {restore.snapshot && (
         <RestoreSheet snapshot={restore.snapshot} restore={restore} />

@@ -6,13 +6,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
-import Text from '../../components/Text';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
   selectBackupCounts,
   type BackupStatus,
 } from '../../store/backup/selectors';
-import { selectActiveComputer } from '../../store/computers/selectors';
 import CountTiles from './CountTiles';
 
 interface DeviceSectionProps {
@@ -31,7 +29,6 @@ const STATUS_ICONS = {
 const DeviceSection = ({ status }: DeviceSectionProps) => {
   const { t } = useTranslation();
   const counts = useAppSelector(selectBackupCounts);
-  const computer = useAppSelector(selectActiveComputer)?.name;
   return (
     <Section label={t('backup.thisDevice')}>
       <ListRow
@@ -40,9 +37,6 @@ const DeviceSection = ({ status }: DeviceSectionProps) => {
         subtitle={t(`backup.status.${status}.message`)}
       />
       <CountTiles counts={counts} />
-      <Text variant="caption" tone="secondary">
-        {t('backup.explanation', { computer })}
-      </Text>
     </Section>
   );
 };

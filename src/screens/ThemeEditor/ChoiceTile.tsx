@@ -16,6 +16,9 @@ interface ChoiceTileProps {
   children?: ReactNode;
 }
 
+/** At a larger scale, one word would not fit a quarter of a phone's width. */
+const MAX_FONT_SCALE = 1.1;
+
 /** One option of a radio group. The selected one also has a thicker outline. */
 const ChoiceTile = ({
   label,
@@ -38,6 +41,7 @@ const ChoiceTile = ({
       {children}
       <Text
         variant="label"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         tone={isSelected ? 'accent' : 'neutral'}
         style={[
           styles.label,

@@ -19,6 +19,8 @@ interface ContrastBadgeProps {
   colorRole: ForegroundRole;
 }
 
+const MAX_FONT_SCALE = 1.3;
+
 /** Has the same size in both states, so the picker below it never moves under a finger. */
 const ContrastBadge = ({
   editor: { draft, setColor },
@@ -36,13 +38,18 @@ const ContrastBadge = ({
         tone={isLow ? 'warning' : 'green'}
       />
       <View style={styles.labels}>
-        <Text variant="label" numberOfLines={1}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {t('themes.editor.contrast.ratio', { role, ratio })}
         </Text>
         <Text
           variant={isLow ? 'label' : 'caption'}
           tone={isLow ? 'warning' : 'secondary'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.verdict}
         >
           {t(

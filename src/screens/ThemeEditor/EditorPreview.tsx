@@ -34,11 +34,11 @@ const EditorPreview = ({ editor }: EditorPreviewProps) => {
         ))}
       </View>
       {isTablet && (
-        <View aria-hidden style={styles.preview}>
+        <View style={styles.preview}>
           <ThemedLayoutPreview
             theme={theme}
             layout={currentLayout}
-            mode="static"
+            mode="demo"
           />
         </View>
       )}

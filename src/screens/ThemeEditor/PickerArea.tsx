@@ -60,7 +60,12 @@ const PickerArea = ({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View accessible role="slider" {...viewProps} onLayout={handleLayout}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        {...viewProps}
+        onLayout={handleLayout}
+      >
         {children}
         {travel && (
           <View

@@ -25,15 +25,15 @@ const ThemeList = ({
   emptyState,
   onPress,
 }: ThemeListProps) => {
-  const { visibleThemes, activeTheme, query, filter } = gallery;
+  const { visibleThemes, hasHeadings, activeTheme, query, filter } = gallery;
   const rowWidth = width - 2 * SPACING.gutter + SPACING.gap;
   const columnCount = Math.max(
     Math.floor(rowWidth / (MIN_CARD_WIDTH + SPACING.gap)),
     2,
   );
   const rows = useMemo(
-    () => listGalleryRows(visibleThemes, columnCount),
-    [visibleThemes, columnCount],
+    () => listGalleryRows(visibleThemes, columnCount, hasHeadings),
+    [visibleThemes, columnCount, hasHeadings],
   );
 
   const listRef = useRef<FlatList<GalleryRow>>(null);

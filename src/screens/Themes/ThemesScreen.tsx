@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Screen from '../../components/Screen';
-import Text from '../../components/Text';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import type { ScreenProps } from '../../types/navigation';
 import type { Theme } from '../../types/theme';
 import GalleryBar from './GalleryBar';
 import GalleryEmptyState from './GalleryEmptyState';
+import GallerySummary from './GallerySummary';
 import PreviewPane, { PREVIEW_PANE_WIDTH } from './PreviewPane';
 import PreviewSheet from './PreviewSheet';
 import ThemeList from './ThemeList';
@@ -42,9 +42,7 @@ const ThemesScreen = ({ navigation }: ScreenProps<'Themes'>) => {
     <Screen
       title={t('themes.title')}
       headerAccessory={
-        <Text variant="caption" tone="secondary">
-          {t('themes.total', { amount: gallery.visibleThemes.length })}
-        </Text>
+        <GallerySummary gallery={gallery} onPreview={handleCardPress} />
       }
       bottomBar={<GalleryBar gallery={gallery} onCreate={handleCreate} />}
     >

@@ -55,9 +55,15 @@ test('a query searches only within the filter', () => {
 test('each group starts a row that has its heading', () => {
   const [espresso, , mine] = THEMES;
 
-  expect(listGalleryRows([mine, mine, mine, espresso], 2)).toEqual([
+  expect(listGalleryRows([mine, mine, mine, espresso], 2, true)).toEqual([
     { heading: 'yours', themes: [mine, mine] },
     { heading: null, themes: [mine] },
     { heading: 'cafe', themes: [espresso] },
+  ]);
+});
+
+test('without headings, groups share a row', () => {
+  expect(listGalleryRows(THEMES, 3, false)).toEqual([
+    { heading: null, themes: THEMES },
   ]);
 });

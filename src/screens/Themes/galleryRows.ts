@@ -74,21 +74,24 @@ export function filterThemes(
   );
 }
 
+/** With `hasHeadings`, each group starts a new row. Without, the cards fill the rows. */
 export function listGalleryRows(
   themes: readonly Theme[],
   columnCount: number,
+  hasHeadings: boolean,
 ): GalleryRow[] {
   const rows: GalleryRow[] = [];
   for (const theme of themes) {
     const row = rows.at(-1);
-    const isSameGroup = row && getGroup(row.themes[0]) === getGroup(theme);
-    if (isSameGroup && row.themes.length < columnCount) {
-      row.themes.push(theme);
-    } else {
+    const startsGroup =
+      hasHeadings && (!row || getGroup(row.themes[0]) !== getGroup(theme));
+    if (!row || startsGroup || row.themes.length === columnCount) {
       rows.push({
-        heading: isSameGroup ? null : getGroup(theme),
+        heading: startsGroup ? getGroup(theme) : null,
         themes: [theme],
       });
+    } else {
+      row.themes.push(theme);
     }
   }
   return rows;

@@ -54,6 +54,8 @@ export function useGallery() {
     activeTheme,
     previewedTheme,
     visibleThemes,
+    // A search or a filter leaves few themes in each family, so headings would leave gaps.
+    hasHeadings: deferredQuery === '' && ['all', 'yours'].includes(filter),
     query,
     filter,
     setQuery,
