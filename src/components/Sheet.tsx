@@ -14,10 +14,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_COLUMN_WIDTH, RADIUS, SPACING, SPRING } from '../constants/design';
+import { MAX_COLUMN_WIDTH, SPACING, SPRING } from '../constants/design';
 import { createThemedStyles } from '../hooks/createThemedStyles';
+import { useSheetStack } from '../hooks/useSheetStack';
 import { useWindowLayout } from '../hooks/useWindowLayout';
+import SheetBackground from './SheetBackground';
+import SheetHandle from './SheetHandle';
 import SheetHeader from './SheetHeader';
+import { COVERED_PROPS } from './SheetProvider';
 
 interface SheetProps {
   isOpen: boolean;
@@ -54,6 +58,7 @@ const Sheet = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowLayout();
+  const isTopSheet = useSheetStack(isOpen);
   const modalRef = useRef<BottomSheetModal>(null);
   // After dismiss() on a modal that is not presented, the library ignores present().
   const isPresentedRef = useRef(false);
@@ -72,7 +77,7 @@ const Sheet = ({
   }, [isOpen]);
 
   useEffect(() => {
-    if (!isOpen) {
+    if (!isTopSheet) {
       return;
     }
     const subscription = BackHandler.addEventListener(
@@ -83,7 +88,7 @@ const Sheet = ({
       },
     );
     return () => subscription.remove();
-  }, [isOpen, onBack, onClose]);
+  }, [isTopSheet, onBack, onClose]);
 
   const handleDismiss = () => {
     if (isPresentedRef.current) {
@@ -96,6 +101,7 @@ const Sheet = ({
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
         {...props}
+        accessible={isTopSheet}
         accessibilityLabel={t('common.close')}
         accessibilityHint=""
         appearsOnIndex={0}
@@ -104,7 +110,7 @@ const Sheet = ({
         style={[props.style, styles.backdrop]}
       />
     ),
-    [styles, t],
+    [isTopSheet, styles, t],
   );
 
   const contentStyle = [
@@ -116,6 +122,9 @@ const Sheet = ({
       role="dialog"
       aria-label={title}
       aria-modal
+      // A change of flattening would move a focused input, which closes the keyboard.
+      collapsable={false}
+      {...(!isTopSheet && COVERED_PROPS)}
       onAccessibilityEscape={onBack ?? onClose}
       style={[contentStyle, size === 'full' && styles.full]}
     >
@@ -139,8 +148,8 @@ const Sheet = ({
       animationConfigs={SPRING.sheet}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max((width - MAX_COLUMN_WIDTH) / 2, 0) }}
       onDismiss={handleDismiss}
     >
@@ -159,16 +168,6 @@ const Sheet = ({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
-  handle: { width: 40, backgroundColor: colors.track },
   content: { gap: SPACING.card, paddingHorizontal: SPACING.gutter },
   full: { flex: 1 },
 }));

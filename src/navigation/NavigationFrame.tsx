@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import SheetProvider from '../components/SheetProvider';
 import ToastProvider from '../components/ToastProvider';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useTokens } from '../hooks/useTokens';
@@ -29,7 +29,7 @@ const NavigationFrame = ({ children }: NavigationFrameProps) => {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <NavigationContainer theme={navigationTheme} direction={direction}>
         <ToastProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetProvider>{children}</SheetProvider>
         </ToastProvider>
       </NavigationContainer>
     </View>
