@@ -1,6 +1,7 @@
 import { BackHandler, TextInput } from 'react-native';
 import './fontScale';
 import './measureLayout';
+import './textAlign';
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
 Object.assign(TextInput.State, {

@@ -1,5 +1,4 @@
 // Imitates the system's text size setting, which react-native-web ignores.
-import type { ReactNode } from 'react';
 import {
   Dimensions,
   StyleSheet,
@@ -8,10 +7,7 @@ import {
   type TextProps,
 } from 'react-native';
 import { FONT_SCALE } from './settings';
-
-interface ForwardRefComponent {
-  render(props: TextProps, ref: unknown): ReactNode;
-}
+import { transformProps } from './transformProps';
 
 function scaleText(props: TextProps): TextProps {
   const scale =
@@ -33,11 +29,6 @@ function scaleText(props: TextProps): TextProps {
 
 if (FONT_SCALE !== 1) {
   Dimensions.get('window').fontScale = FONT_SCALE;
-  for (const component of [
-    Text,
-    TextInput,
-  ] as unknown as ForwardRefComponent[]) {
-    const { render } = component;
-    component.render = (props, ref) => render(scaleText(props), ref);
-  }
+  transformProps(Text, scaleText);
+  transformProps(TextInput, scaleText);
 }

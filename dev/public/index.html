@@ -32,6 +32,9 @@
         position: relative;
         flex-shrink: 0;
       }
+      button {
+        text-align: start;
+      }
       input,
       textarea {
         outline: none;

@@ -12,6 +12,9 @@ interface TextProps extends NativeTextProps {
   tone?: ToneName | 'secondary';
 }
 
+// "left" means the start of the parent's direction. By default, iOS follows the system's language.
+const START_ALIGNMENT = { textAlign: 'left' } as const;
+
 const Text = ({
   variant = 'body',
   tone = 'neutral',
@@ -25,7 +28,7 @@ const Text = ({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[styles[variant], { color }, style]}
+      style={[START_ALIGNMENT, styles[variant], { color }, style]}
     />
   );
 };
