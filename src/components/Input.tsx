@@ -1,11 +1,15 @@
 import { useContext } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { INTERFACE_FONT, MAX_FONT_SCALE } from '../constants/fonts';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useTokens } from '../hooks/useTokens';
+import { applyAlpha } from '../utils/color';
 import { IsInSheetContext } from './Sheet';
+
+// iOS makes selectionColor translucent itself. Android draws it unchanged behind the selected text.
+const SELECTION_ALPHA = Platform.OS === 'android' ? 0.3 : 1;
 
 /** A themed text input without a frame. Inside a sheet, it keeps the sheet above the keyboard. */
 const Input = ({ style, ...inputProps }: TextInputProps) => {
@@ -18,7 +22,9 @@ const Input = ({ style, ...inputProps }: TextInputProps) => {
   return (
     <Component
       placeholderTextColor={colors.textSecondary}
-      selectionColor={tones.accent.foreground}
+      selectionColor={applyAlpha(tones.accent.foreground, SELECTION_ALPHA)}
+      selectionHandleColor={tones.accent.foreground}
+      cursorColor={tones.accent.foreground}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       disableFullscreenUI
