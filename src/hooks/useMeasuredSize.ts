@@ -10,8 +10,8 @@ export function useMeasuredSize(): [
   const [size, setSize] = useState<Size | null>(null);
   const handleLayout = useCallback((event: LayoutChangeEvent) => {
     const { width, height } = event.nativeEvent.layout;
-    // A screen that another screen covers can report an empty size.
-    if (width > 0) {
+    // A covering screen or the keyboard can empty a view. Android throws on a derived font size of 0.
+    if (width > 0 && height > 0) {
       setSize(previous =>
         previous?.width === width && previous.height === height
           ? previous
