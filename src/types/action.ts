@@ -4,7 +4,11 @@ import { createIntegerSchema, IdSchema } from './common';
 export const DIRECTIONS = ['up', 'down', 'left', 'right'] as const;
 
 export const OBS_COMMANDS = [
+  'startStream',
+  'stopStream',
   'toggleStream',
+  'startRecord',
+  'stopRecord',
   'toggleRecord',
   'toggleVirtualCamera',
   'toggleReplayBuffer',

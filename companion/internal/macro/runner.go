@@ -17,6 +17,12 @@ import (
 // codeAlreadyRunning answers a macro whose previous run has not ended.
 const codeAlreadyRunning protocol.ErrorCode = "alreadyRunning"
 
+const (
+	// obsStartTimeout is how long after a launch step an OBS step waits for OBS to accept requests.
+	obsStartTimeout  = 20 * time.Second
+	obsRetryInterval = 250 * time.Millisecond
+)
+
 type stepMessage struct {
 	Type      string `json:"t"`
 	ID        string `json:"id"`
@@ -53,14 +59,18 @@ func (r *Runner) runMacro(ctx context.Context, macro payload) error {
 		}
 		defer r.runningMacroIDs.Delete(macro.MacroID)
 	}
+	var obsDeadline time.Time
 	for index := 0; index < len(macro.Steps); index = r.findNextIndex(macro, index) {
 		if err := ctx.Err(); err != nil {
 			return err
 		}
 		startedAt := time.Now()
 		reportStep(ctx, index)
-		if err := r.runStep(ctx, macro.Steps[index], startedAt); err != nil {
+		if err := r.runStep(ctx, macro.Steps[index], startedAt, obsDeadline); err != nil {
 			return err
+		}
+		if macro.Steps[index].Action.Kind == "launch" {
+			obsDeadline = time.Now().Add(obsStartTimeout)
 		}
 	}
 	return nil
@@ -89,7 +99,7 @@ func (r *Runner) evaluateCondition(stepCondition condition, activeToggles []stri
 }
 
 // runStep measures a pause from startedAt, so that reporting the step does not lengthen it.
-func (r *Runner) runStep(ctx context.Context, current step, startedAt time.Time) error {
+func (r *Runner) runStep(ctx context.Context, current step, startedAt, obsDeadline time.Time) error {
 	switch current.Type {
 	case stepKey:
 		return r.tapShortcut(ctx, current.Value)
@@ -98,9 +108,23 @@ func (r *Runner) runStep(ctx context.Context, current step, startedAt time.Time)
 	case stepPause:
 		return waitUntil(ctx, startedAt.Add(time.Duration(current.PauseMilliseconds)*time.Millisecond))
 	case stepAction:
-		return r.Engine.Run(ctx, current.Action)
+		return r.runAction(ctx, current.Action, obsDeadline)
 	default:
 		return nil
+	}
+}
+
+// runAction retries an OBS action until obsDeadline, because OBS shows its window before it accepts requests.
+func (r *Runner) runAction(ctx context.Context, requested protocol.Action, obsDeadline time.Time) error {
+	for {
+		err := r.Engine.Run(ctx, requested)
+		isOBSMissing := requested.Kind == "scene" && err != nil && protocol.ClassifyError(err) == protocol.CodeNotRunning
+		if !isOBSMissing || !time.Now().Before(obsDeadline) {
+			return err
+		}
+		if err := waitUntil(ctx, time.Now().Add(obsRetryInterval)); err != nil {
+			return err
+		}
 	}
 }
 

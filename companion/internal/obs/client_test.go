@@ -93,6 +93,11 @@ func TestWrongPasswordIsNamed(t *testing.T) {
 	require.Equal(t, expected, f.Request(`{"t":"query","kind":"scenes"}`))
 }
 
+func TestOBSThatIsStillStartingCountsAsNotRunning(t *testing.T) {
+	f := startFixture(t, obstest.ModeStarting)
+	require.Equal(t, protocol.CodeNotRunning, f.RunAction("scene", `{"command":"startStream"}`).Error)
+}
+
 func TestKickedClientReconnectsOnlyForARequest(t *testing.T) {
 	f := startConnectedFixture(t)
 	f.obs.KickClients()

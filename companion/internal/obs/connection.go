@@ -21,6 +21,7 @@ const (
 	opcodeResponse   = 7
 
 	statusSuccess  = 100
+	statusNotReady = 207
 	statusNotFound = 600
 
 	requestTimeout  = 5 * time.Second
@@ -145,6 +146,9 @@ func sendRequest[T any](ctx context.Context, c *connection, requestType string, 
 	}
 	select {
 	case answer := <-pending:
+		if answer.Status.Code == statusNotReady {
+			return result, errNotRunning // OBS is still starting, or is quitting.
+		}
 		if answer.Status.Code != statusSuccess {
 			return result, answer.Status
 		}

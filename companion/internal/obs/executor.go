@@ -54,6 +54,10 @@ func (c *Client) runCommand(ctx context.Context, payload scenePayload) error {
 		return server.sendCommand(ctx, requestType, nil)
 	}
 	switch payload.Command {
+	case "startStream", "stopStream":
+		return setOutputActive(ctx, server, "Stream", payload.Command == "startStream")
+	case "startRecord", "stopRecord":
+		return setOutputActive(ctx, server, "Record", payload.Command == "startRecord")
 	case "previousScene":
 		return selectAdjacentScene(ctx, server, -1)
 	case "nextScene":

@@ -78,6 +78,22 @@ func TestTogglesReportTheirRealState(t *testing.T) {
 	}
 }
 
+func TestRepeatedStartOrStopDoesNotToggleTheOutput(t *testing.T) {
+	f := startConnectedFixture(t)
+	for outputName, stateKey := range map[string]string{"Stream": "obs.streaming", "Record": "obs.recording"} {
+		for _, verb := range []string{"start", "stop"} {
+			expected := verb == "start"
+			f.runScene(`{"command":"` + verb + outputName + `"}`)
+			f.runScene(`{"command":"` + verb + outputName + `"}`)
+			f.WaitForState(stateKey, expected)
+
+			// Events arrive in order, so the state after this one includes every change of the output.
+			f.runScene(`{"command":"toggleVirtualCamera"}`)
+			require.Equal(t, expected, f.WaitForState("obs.virtualCamera", expected)[stateKey])
+		}
+	}
+}
+
 func TestFaderTakesValuesAndDeltas(t *testing.T) {
 	f := startConnectedFixture(t)
 	for _, step := range []struct {

@@ -70,6 +70,16 @@ func storeToggle(values state.Values, stateKey string, status toggleFields) {
 	}
 }
 
+// setOutputActive leaves an output that is already in the requested state unchanged. outputName is
+// the word that names the output in OBS's requests.
+func setOutputActive(ctx context.Context, server *connection, outputName string, isActive bool) error {
+	status, err := sendRequest[toggleFields](ctx, server, "Get"+outputName+"Status", nil)
+	if err != nil || status.isOn() == isActive {
+		return err
+	}
+	return server.sendCommand(ctx, "Toggle"+outputName, nil)
+}
+
 func toggleStudioMode(ctx context.Context, server *connection) error {
 	status, err := sendRequest[toggleFields](ctx, server, "GetStudioModeEnabled", nil)
 	if err != nil {

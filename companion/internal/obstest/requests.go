@@ -10,6 +10,7 @@ import (
 const (
 	statusSuccess          = 100
 	statusUnknownRequest   = 204
+	statusNotReady         = 207
 	statusOutputNotRunning = 501
 	statusStudioModeOff    = 506
 	statusNotFound         = 600
@@ -50,6 +51,9 @@ func (s *Server) PerformRequest(requestType string, data map[string]any) (isSucc
 }
 
 func (s *Server) performRequest(incoming request) (data fields, code int) {
+	if s.mode == ModeStarting {
+		return nil, statusNotReady
+	}
 	if name, hasScene := incoming.Data["sceneName"].(string); hasScene {
 		return nil, s.performSceneRequest(incoming.Type, name)
 	}

@@ -46,7 +46,11 @@ export const KIND_APPEARANCES: Record<ActionKind, KindAppearance> = {
 const COMMAND_ICON_NAMES: Record<string, string | undefined> = {
   'volume.down': 'volume-1',
   'volume.mute': 'volume-x',
+  'scene.startStream': 'radio',
+  'scene.stopStream': 'square',
   'scene.toggleStream': 'radio',
+  'scene.startRecord': 'circle-dot',
+  'scene.stopRecord': 'square',
   'scene.toggleRecord': 'circle-dot',
   'scene.toggleReplayBuffer': 'history',
   'scene.saveReplay': 'save',

@@ -40,7 +40,9 @@ function describeScene(
   if ('command' in payload) {
     return {
       title: t(`actions.obs.${payload.command}`),
-      detail: APP_NAMES.obs,
+      detail: payload.command.startsWith('toggle')
+        ? t('actions.scene.toggleDetail')
+        : APP_NAMES.obs,
     };
   }
   const title =

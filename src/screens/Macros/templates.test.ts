@@ -10,6 +10,16 @@ describe('listTemplates', () => {
     },
   );
 
+  it('goes live with a command that cannot end a running stream', () => {
+    const template = listTemplates(i18n.t, []).find(
+      ({ id }) => id === 'goLive',
+    );
+
+    expect(template?.steps.at(-1)).toMatchObject({
+      action: { payload: { command: 'startStream' } },
+    });
+  });
+
   it("switches to the user's first scene before going live", () => {
     const template = listTemplates(i18n.t, ['Intro', 'Camera']).find(
       ({ id }) => id === 'goLive',

@@ -54,11 +54,10 @@ function createGoLiveSteps(scenes: readonly string[]): Step[] {
       kind: 'launch',
       payload: { bundleId: 'com.obsproject.obs-studio', name: 'OBS Studio' },
     }),
-    { type: 'pause', ms: 5000 },
     ...scenes
       .slice(0, 1)
       .map(scene => createActionStep({ kind: 'scene', payload: { scene } })),
-    createActionStep({ kind: 'scene', payload: { command: 'toggleStream' } }),
+    createActionStep({ kind: 'scene', payload: { command: 'startStream' } }),
   ];
 }
 
