@@ -98,3 +98,12 @@ export const SPOKEN_APP_NAMES: Record<string, string> = {
   Word: 'وورد',
   Zoom: 'زوم',
 };
+
+/** How the name of a mute command starts, in every language, because a label can be in any of them. */
+export const MUTE_VERBS = [
+  { mute: 'Mute', unmute: 'Unmute' },
+  { mute: 'Silenciar', unmute: 'Reactivar' },
+  { mute: 'Stumm', unmute: 'Ton an' },
+  { mute: 'Ton aus', unmute: 'Ton an' },
+  { mute: 'كتم', unmute: 'إلغاء كتم' },
+];

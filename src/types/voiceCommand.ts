@@ -18,10 +18,13 @@ export const VoiceSettingsSchema = v.object({
 export type VoiceCommand = v.InferOutput<typeof VoiceCommandSchema>;
 export type VoiceSettings = v.InferOutput<typeof VoiceSettingsSchema>;
 
+/** The direction that a spoken name gives to an action that toggles a mute. */
+type MuteIntent = 'mute' | 'unmute';
+
 /** Anything that the user can say. `name` is a phrase, a macro's name, a key's label or an app's name. */
 export type SpokenCommand =
-  | { kind: 'action'; name: string; action: Action }
-  | { kind: 'control'; name: string; control: Control }
+  | { kind: 'action'; name: string; action: Action; intent?: MuteIntent }
+  | { kind: 'control'; name: string; control: Control; intent?: MuteIntent }
   | { kind: 'launch'; name: string };
 
 export type VoiceSession =

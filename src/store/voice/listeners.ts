@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../types/common';
 import type { VoiceSession } from '../../types/voiceCommand';
 import { selectIsAppInForeground } from '../connection/selectors';
-import { observeState } from '../observeState';
+import { observeState, observeStateTimeout } from '../observeState';
 import type { ListenerContext } from '../types';
 import { selectVoiceSession } from './selectors';
 import { setMicrophonePermission, setVoiceSession } from './sessionSlice';
@@ -20,19 +20,13 @@ export function startListeners({
   store,
   services,
 }: ListenerContext): Unsubscribe[] {
-  let expiryTimer: ReturnType<typeof setTimeout> | undefined;
   return [
-    observeState(store, selectVoiceSession, ({ phase }) => {
-      clearTimeout(expiryTimer);
-      const durationMs = PHASE_DURATIONS_MS[phase];
-      if (durationMs !== undefined) {
-        expiryTimer = setTimeout(
-          () => store.dispatch(setVoiceSession({ phase: 'idle' })),
-          durationMs,
-        );
-      }
-    }),
-    () => clearTimeout(expiryTimer),
+    observeStateTimeout(
+      store,
+      selectVoiceSession,
+      ({ phase }) => PHASE_DURATIONS_MS[phase],
+      () => store.dispatch(setVoiceSession({ phase: 'idle' })),
+    ),
     // The permission can change in the system's settings while the app is in the background.
     observeState(store, selectIsAppInForeground, async isAppInForeground => {
       if (isAppInForeground) {

@@ -8,7 +8,7 @@ import { runAction } from '../deck/runAction';
 import { selectVisibleLayouts } from '../deck/selectors';
 import { triggerControl } from '../deck/triggerControl';
 import type { AppThunk } from '../types';
-import { selectVoiceSession } from './selectors';
+import { selectIsIntentSatisfied, selectVoiceSession } from './selectors';
 import { setVoiceSession } from './sessionSlice';
 
 /** People say "Photoshop" for "Adobe Photoshop 2026", so the name is looked up in the computer's apps. */
@@ -37,6 +37,9 @@ function launchAppByName(spokenName: string): AppThunk<Promise<Result>> {
 
 function executeCommand(command: SpokenCommand): AppThunk<Promise<Result>> {
   return async (dispatch, getState) => {
+    if (selectIsIntentSatisfied(getState(), command)) {
+      return { ok: true, data: undefined };
+    }
     switch (command.kind) {
       case 'action':
         return dispatch(runAction(command.action));

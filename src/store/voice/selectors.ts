@@ -2,10 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Control } from '../../types/layout';
 import type { SpokenCommand } from '../../types/voiceCommand';
 import { resolveSceneName } from '../../utils/scenes';
+import { getStateKey } from '../../utils/stateKeys';
+import {
+  expandMuteCommand,
+  getCommandAction,
+} from '../../utils/voice/muteIntent';
 import { createPhraseIndex } from '../../utils/voice/phraseIndex';
 import type { Vocabulary } from '../../utils/voice/vocabulary';
-import { selectScenes } from '../connection/selectors';
+import { selectScenes, selectStateValue } from '../connection/selectors';
 import { selectFocusedPane, selectVisibleLayouts } from '../deck/selectors';
+import { selectUserLayouts } from '../layouts/selectors';
 import type { RootState } from '../types';
 
 export const selectVoiceSession = (state: RootState) =>
@@ -70,7 +76,11 @@ function createIndexSelector(
   return createSelector(
     [selectCommands, (_state: RootState, vocabulary: Vocabulary) => vocabulary],
     (commands, vocabulary) =>
-      createPhraseIndex(commands, command => command.name, vocabulary),
+      createPhraseIndex(
+        commands.flatMap(expandMuteCommand),
+        command => command.name,
+        vocabulary,
+      ),
   );
 }
 
@@ -83,3 +93,37 @@ export const selectCommandIndex = createSelector(
   ],
   (phrases, keys, macros) => [...phrases, ...keys, ...macros],
 );
+
+/** Whether the computer reports the state that a spoken "mute" or "unmute" asks for. */
+export function selectIsIntentSatisfied(
+  state: RootState,
+  command: SpokenCommand,
+): boolean {
+  if (command.kind === 'launch' || !command.intent) {
+    return false;
+  }
+  const stateKey = getStateKey(getCommandAction(command)) ?? '';
+  return selectStateValue(state, stateKey) === (command.intent === 'mute');
+}
+
+/** A confirm key asks first, and so does its macro when it is spoken by another name. */
+export function selectNeedsConfirmation(
+  state: RootState,
+  command: SpokenCommand,
+): boolean {
+  if (command.kind === 'control') {
+    return command.control.behavior === 'confirm';
+  }
+  if (command.kind === 'launch' || command.action.kind !== 'macro') {
+    return false;
+  }
+  const { macroId } = command.action.payload;
+  return selectUserLayouts(state)
+    .flatMap(({ controls }) => controls)
+    .some(
+      ({ behavior, action }) =>
+        behavior === 'confirm' &&
+        action?.kind === 'macro' &&
+        action.payload.macroId === macroId,
+    );
+}

@@ -122,6 +122,20 @@ describe('commands', () => {
     expect(listActions()).toEqual([]);
   });
 
+  test("the name of a confirm key's macro asks instead of running", async () => {
+    app.store.dispatch(saveMacro(buildMacro({ name: 'Go live' })));
+    showKey({
+      label: 'On air',
+      behavior: 'confirm',
+      action: { kind: 'macro', payload: { macroId: 'macro-1' } },
+    });
+
+    await speakPhrase('go live');
+
+    expect(getSession().phase).toBe('needsConfirmation');
+    expect(listActions()).toEqual([]);
+  });
+
   test('a key that has left the deck does not run', async () => {
     await app.store.dispatch(
       runSpokenCommand({
@@ -170,6 +184,40 @@ describe('commands', () => {
 
     expect(getSession().phase).toBe('idle');
   });
+});
+
+describe('a mute key', () => {
+  test.each([
+    ['Mute', 'mute', false, 1],
+    ['Mute', 'mute', true, 0],
+    ['Mute', 'unmute', true, 1],
+    ['Mute', 'unmute', false, 0],
+    ['MUTE mic', 'unmute mic', true, 1],
+    ['Unmute', 'unmute', false, 0],
+    ['Silenciar', 'silenciar', true, 0],
+    ['Microphone', 'microphone', true, 1],
+  ])(
+    'labelled "%s", on "%s" while muted is %s, toggles %d times',
+    async (label, transcript, isMuted, expectedCount) => {
+      showKey({
+        label,
+        action: {
+          kind: 'appCommand',
+          payload: { app: 'zoom', command: 'toggleMute' },
+        },
+      });
+      app.computer.sendMessage({
+        t: 'state',
+        values: { 'zoom.muted': isMuted },
+      });
+
+      await speakPhrase(transcript);
+      await answerRequest('action', { ok: true });
+
+      expect(getSession().phase).toBe('succeeded');
+      expect(listActions()).toHaveLength(expectedCount);
+    },
+  );
 });
 
 describe('recording', () => {

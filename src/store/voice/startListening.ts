@@ -12,6 +12,7 @@ import {
   selectAllowsOnlineRecognition,
   selectCommandIndex,
   selectMicrophonePermission,
+  selectNeedsConfirmation,
 } from './selectors';
 import { setMicrophonePermission, setVoiceSession } from './sessionSlice';
 
@@ -53,10 +54,7 @@ function handleFinalTranscript(transcript: string): AppThunk {
             : { phase: 'notUnderstood', transcript },
         ),
       );
-    } else if (
-      command.kind === 'control' &&
-      command.control.behavior === 'confirm'
-    ) {
+    } else if (selectNeedsConfirmation(getState(), command)) {
       dispatch(setVoiceSession({ phase: 'needsConfirmation', command }));
     } else {
       dispatch(runSpokenCommand(command));
