@@ -16,13 +16,14 @@ const MenuItemSchema: v.GenericSchema<MenuItem> = v.object({
   children: v.optional(v.array(v.lazy(() => MenuItemSchema))),
 });
 
-/** The data that answers each kind of picker query. */
+/** The data that answers each kind of query. */
 export const QUERY_SCHEMAS = {
   apps: v.array(AppSchema),
   menus: v.object({ app: AppSchema, items: v.array(MenuItemSchema) }),
   scenes: v.array(v.string()),
   audioInputs: v.array(v.object({ input: v.string(), name: v.string() })),
   automations: v.array(v.object({ id: v.string(), name: v.string() })),
+  permissions: v.record(v.string(), v.boolean()),
   backups: v.array(SnapshotSchema),
   pluginExamples: v.array(PluginSchema),
   pluginFiles: v.array(v.string()),

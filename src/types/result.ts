@@ -10,6 +10,7 @@ export const RESULT_ERRORS = [
   'notRunning',
   'alreadyRunning',
   'notFound',
+  'noMeeting',
   'ambiguous',
   'locked',
   'unsupported',

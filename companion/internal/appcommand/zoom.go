@@ -24,7 +24,9 @@ const (
 	meetingMenuTitle = "Meeting"
 )
 
-var errNoMeeting = protocol.Errorf(protocol.CodeNotFound, "Zoom Meeting")
+const codeNoMeeting protocol.ErrorCode = "noMeeting"
+
+var errNoMeeting = protocol.Errorf(codeNoMeeting, "no menu of Zoom has meeting items")
 
 // standardMenuTitles are never searched for meeting items, because each item costs Zoom a round trip
 // in every poll.

@@ -4,6 +4,7 @@ package companion
 
 import (
 	"context"
+	"encoding/json"
 	"net"
 
 	"golang.org/x/sync/errgroup"
@@ -67,6 +68,7 @@ func New(dataDirectory *storage.Directory, platform Platform) (*Companion, error
 	c.Hub.OnConnect(c.frontApp.Attach)
 	c.Hub.OnConnect(c.engine.Attach)
 	c.Hub.OnConnect(c.handleUnpair)
+	c.Hub.OnConnect(c.handlePermissionsQuery)
 	c.backgroundTasks = append(c.backgroundTasks, c.frontApp.Run)
 
 	for _, registerFeature := range []func() error{
@@ -103,6 +105,13 @@ func (c *Companion) createWelcome() any {
 		ActionKinds: c.engine.ListKinds(),
 		Permissions: c.platform.ReadPermissions(),
 	}
+}
+
+// handlePermissionsQuery lets a deck learn of a permission that was granted after its welcome.
+func (c *Companion) handlePermissionsQuery(session *link.Session) {
+	session.HandleQuery("permissions", func(context.Context, json.RawMessage) (any, error) {
+		return c.platform.ReadPermissions(), nil
+	})
 }
 
 // handleUnpair lets a deck revoke its own pair token, which ends its session.

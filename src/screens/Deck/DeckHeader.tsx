@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import ConfirmSheet from '../../components/ConfirmSheet';
 import HeaderBanner from '../../components/HeaderBanner';
 import VoiceStatus from '../../components/voice/VoiceStatus';
 import type { ChromeVariant } from '../../types/deck';
 import ColumnHeader from './ColumnHeader';
 import RowHeader from './RowHeader';
+import { useAccessibilityNotice } from './useAccessibilityNotice';
 import { useBanner } from './useBanner';
 
 interface DeckHeaderProps {
@@ -19,7 +21,8 @@ const HEIGHTS: Record<ChromeVariant, number> = {
 
 /** A rectangle of fixed size for the front app, which banners and voice messages take over. */
 const DeckHeader = ({ variant }: DeckHeaderProps) => {
-  const banner = useBanner();
+  const accessibilityNotice = useAccessibilityNotice();
+  const banner = useBanner() ?? accessibilityNotice.banner;
   const message = banner?.message;
 
   useEffect(() => {
@@ -39,6 +42,7 @@ const DeckHeader = ({ variant }: DeckHeaderProps) => {
       <VoiceStatus variant={variant}>
         {banner ? <HeaderBanner variant={variant} {...banner} /> : header}
       </VoiceStatus>
+      <ConfirmSheet tone="accent" {...accessibilityNotice.sheetProps} />
     </View>
   );
 };

@@ -16,6 +16,7 @@ import { selectActiveComputer } from '../../store/computers/selectors';
 import {
   selectConnectionState,
   selectIsOnWifi,
+  selectScenes,
 } from '../../store/connection/selectors';
 import { connectToActiveComputer } from '../../store/connection/thunks';
 import { stopMacro } from '../../store/deck/runAction';
@@ -76,6 +77,10 @@ function useMessageBanner(): BannerContent | null {
   const dispatch = useAppDispatch();
   const message = useAppSelector(selectDeckMessage);
   const macros = useAppSelector(state => state.macros);
+  // OBS always has a scene, so an empty list means that it is unreachable.
+  const isObsReachable = useAppSelector(
+    state => selectScenes(state).length > 0,
+  );
   const { edit } = usePaneCommands(useAppSelector(selectFocusedPane));
   switch (message?.kind) {
     case undefined:
@@ -108,7 +113,10 @@ function useMessageBanner(): BannerContent | null {
       return {
         tone: 'blue',
         icon: Info,
-        message: t(`deck.defectMessage.${message.defect}`),
+        message:
+          message.defect === 'noScene' && !isObsReachable
+            ? t('deck.obsUnreachable')
+            : t(`deck.defectMessage.${message.defect}`),
         action:
           message.defect === 'noScene'
             ? undefined

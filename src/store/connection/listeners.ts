@@ -12,6 +12,7 @@ import {
 import { updateActiveComputer } from '../computers/thunks';
 import { observeState } from '../observeState';
 import type { ListenerContext } from '../types';
+import { pollPermissions } from './pollPermissions';
 import { selectIsConnected } from './selectors';
 import {
   setAppIcon,
@@ -101,5 +102,6 @@ export function startListeners(context: ListenerContext): Unsubscribe[] {
     ...listenToComputer(context),
     ...listenToDevice(context),
     ...maintainConnection(context),
+    ...pollPermissions(context),
   ];
 }

@@ -8,6 +8,8 @@ export const selectIsAppInForeground = (state: RootState) =>
   state.connection.isAppInForeground;
 export const selectIsOnWifi = (state: RootState) => state.connection.isOnWifi;
 export const selectWelcome = (state: RootState) => state.connection.welcome;
+export const selectIsAccessibilityDenied = (state: RootState) =>
+  state.connection.welcome?.permissions.accessibility === false;
 export const selectFrontApp = (state: RootState) => state.connection.frontApp;
 export const selectLiveScene = (state: RootState) => state.connection.liveScene;
 export const selectScenes = (state: RootState) => state.connection.scenes;

@@ -67,6 +67,14 @@ export const connectionSlice = createSlice({
     setWelcome(connection, { payload }: PayloadAction<WelcomeMessage>) {
       connection.welcome = payload;
     },
+    setPermissions(
+      connection,
+      { payload }: PayloadAction<WelcomeMessage['permissions']>,
+    ) {
+      if (connection.welcome) {
+        Object.assign(connection.welcome.permissions, payload);
+      }
+    },
     setFrontApp(
       connection,
       { payload: { bundleId, name } }: PayloadAction<ComputerApp>,
@@ -97,6 +105,7 @@ export const {
   setIsAppInForeground,
   setIsOnWifi,
   setWelcome,
+  setPermissions,
   setFrontApp,
   setAppIcon,
   setScenes,
