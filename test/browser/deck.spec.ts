@@ -124,6 +124,46 @@ test('the collapsed toolbar of a phone in landscape opens Settings', async ({
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
+test('the collapsed toolbar shows every command without scrolling', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await app.launchPaired();
+  await app.getButton('More').click();
+
+  await expect(app.getButton('Make a layout from its menus')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('the offer names the app when the title does not', async ({
+  app,
+  page,
+  computer,
+}) => {
+  await computer.setFrontApp(APPS.obs);
+  await app.launchPaired();
+  await expect(app.getButton('Camera')).toBeVisible();
+  await openFromToolbar(page, 'Split');
+  await computer.setFrontApp(APPS.stickies);
+
+  await expect(app.getButton('Make a layout for Stickies')).toBeVisible();
+});
+
+test('a scene key says how to connect OBS while it is unreachable', async ({
+  app,
+  page,
+  computer,
+}) => {
+  await computer.applyControl('obs-mode', 'stopped');
+  await computer.setFrontApp(APPS.obs);
+  await app.launchPaired();
+  await app.getButton('No scene').first().tap();
+
+  await expect(page.getByRole('alert')).toContainText('WebSocket server');
+});
+
 test.describe('with Photoshop and OBS side by side', () => {
   test.use({ viewport: VIEWPORTS.tablet });
 

@@ -13,6 +13,7 @@ const t = i18n.getFixedT('en');
 test.each([
   ['on', MicOff, 'alertKey'],
   ['off', Mic, 'key'],
+  ['unknown', Mic, 'key'],
 ] as const)(
   'a mute key that is %s shows the state of the microphone',
   (state, icon, faceName) => {

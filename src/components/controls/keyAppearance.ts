@@ -77,16 +77,13 @@ function describeContent(control: Control, { state, sceneName }: KeyStatus) {
       ? { label: sceneName, icon: guessSceneIcon(sceneName) ?? icon }
       : { label: label || sceneName, icon: icon ?? guessSceneIcon(sceneName) };
   }
-  if (state === 'on' || state === 'off') {
-    const isSourceEnabled = (state === 'on') !== isMuteAction(action);
-    return {
-      label,
-      icon: getStateKey(action)
-        ? selectSourceIcon(icon, isSourceEnabled)
-        : icon,
-    };
+  if (state === 'none' || !getStateKey(action)) {
+    return { label, icon };
   }
-  return { label, icon };
+  // A microphone or camera in an unknown state may be on, so it must not look off.
+  const isSourceEnabled =
+    state === 'unknown' || (state === 'on') !== isMuteAction(action);
+  return { label, icon: selectSourceIcon(icon, isSourceEnabled) };
 }
 
 export function describeKey(

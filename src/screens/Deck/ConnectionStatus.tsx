@@ -27,7 +27,7 @@ const ConnectionStatus = ({ children }: ConnectionStatusProps) => {
   );
 };
 
-const useStyles = createThemedStyles(({ deck }) => ({
+const useStyles = createThemedStyles(({ tones }) => ({
   status: {
     maxWidth: '100%',
     flexShrink: 1,
@@ -39,7 +39,8 @@ const useStyles = createThemedStyles(({ deck }) => ({
     width: DOT_SIZE,
     height: DOT_SIZE,
     borderRadius: DOT_SIZE / 2,
-    backgroundColor: deck.accent,
+    // A theme's accent can be red, which would read as a fault.
+    backgroundColor: tones.green.foreground,
   },
 }));
 

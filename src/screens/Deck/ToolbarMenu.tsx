@@ -11,12 +11,14 @@ import {
   usePaneCommands,
   useToolbarCommands,
 } from './useDeckCommands';
+import { useHeaderContent } from './useHeaderContent';
 
 /** The commands of the toolbar and the header, for which a phone in landscape has no room. */
 const ToolbarMenu = () => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const pane = useAppSelector(selectFocusedPane);
+  const { title } = useHeaderContent();
   const { pin, edit } = usePaneCommands(pane);
   const items = [pin, edit, ...useToolbarCommands(), useMakeLayoutCommand()]
     .filter(command => command !== null)
@@ -35,7 +37,7 @@ const ToolbarMenu = () => {
       />
       <MenuSheet
         isOpen={isOpen}
-        title={pane.layout.name}
+        title={title}
         items={items}
         onClose={() => setIsOpen(false)}
       />

@@ -10,12 +10,14 @@ import { useTranslation } from 'react-i18next';
 import type { MenuSheetItem } from '../../components/MenuSheet';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectFrontApp } from '../../store/connection/selectors';
 import {
   selectBundleIdWithoutLayout,
+  selectFocusedPane,
   selectIsSplit,
 } from '../../store/deck/selectors';
 import { togglePin, toggleSplit } from '../../store/deck/slice';
-import type { VisiblePane } from '../../utils/panes';
+import { getTitleApp, type VisiblePane } from '../../utils/panes';
 
 /** A command appears as a button, or as a menu item where the toolbar is collapsed. */
 export interface DeckCommand extends MenuSheetItem {
@@ -81,9 +83,16 @@ export function useMakeLayoutCommand(): DeckCommand | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bundleId = useAppSelector(selectBundleIdWithoutLayout);
+  const name = useAppSelector(state => selectFrontApp(state)?.name);
+  const isAppInTitle = useAppSelector(
+    state =>
+      getTitleApp(selectFocusedPane(state), selectIsSplit(state)) !== null,
+  );
   return bundleId
     ? {
-        label: t('deck.makeLayout'),
+        label: isAppInTitle
+          ? t('deck.makeLayout')
+          : t('deck.makeLayoutFor', { name }),
         icon: WandSparkles,
         onSelect: () =>
           navigation.navigate('LayoutEditor', { menusOfBundleId: bundleId }),
