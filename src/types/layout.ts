@@ -36,7 +36,7 @@ export const KEY_BEHAVIORS = [
 export const TINTS = ['blue', 'orange', 'purple', 'green', 'red'] as const;
 export const DECK_WIDGET_KINDS = ['clock', 'stats', 'prayer'] as const;
 
-export const ControlSchema = v.object({
+const ControlSchema = v.object({
   id: IdSchema,
   type: v.picklist(CONTROL_TYPES),
   row: createIntegerSchema(0, MAX_ROW_COUNT - 1),

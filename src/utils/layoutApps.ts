@@ -8,7 +8,7 @@ import {
 } from './layoutSelection';
 
 /** One app as users know it. Its editions can have several bundle ids. */
-export interface AssignedApp {
+interface AssignedApp {
   /** null stands for every app that has no layout. */
   name: string | null;
   patterns: string[];

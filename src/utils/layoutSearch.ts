@@ -10,7 +10,7 @@ export interface SearchEntry {
   fullText: string;
 }
 
-export interface SearchResults {
+interface SearchResults {
   /** The layouts whose name and apps contain every word. */
   nameMatches: Layout[];
   /** The layouts that also need a control's label to match. */

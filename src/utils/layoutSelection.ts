@@ -14,7 +14,7 @@ export function matchBundleId(pattern: string, bundleId: string): boolean {
 }
 
 /** Reports whether one app could match both patterns. */
-export function arePatternsOverlapping(first: string, second: string): boolean {
+function arePatternsOverlapping(first: string, second: string): boolean {
   return matchBundleId(first, second) || matchBundleId(second, first);
 }
 

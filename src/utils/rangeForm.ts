@@ -5,14 +5,14 @@ export const RANGE_FIELDS = ['min', 'max', 'step', 'resetValue'] as const;
 
 export type RangeField = (typeof RANGE_FIELDS)[number];
 export type RangeText = Record<RangeField, string>;
-export type RangeError =
+type RangeError =
   | 'notNumber'
   | 'tooLarge'
   | 'minNotBelowMax'
   | 'stepTooSmall'
   | 'stepTooLarge'
   | 'outsideRange';
-export type RangeErrors = Partial<Record<RangeField, RangeError>>;
+type RangeErrors = Partial<Record<RangeField, RangeError>>;
 type RangeValues = Pick<Control, RangeField>;
 
 interface ParsedRange {

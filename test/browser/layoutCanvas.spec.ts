@@ -140,6 +140,7 @@ test.describe('a full grid of 8 rows and 12 columns', () => {
     screens,
   }) => {
     await app.getButton('Show the whole grid').click();
+    await expect(screens.getItem('K95')).toBeInViewport();
     await screens.dragTo(screens.getItem('K0'), screens.getItem('K95'));
     await expect(screens.getItem('K0')).toHaveAccessibleName(
       /row 8, column 12/,

@@ -182,3 +182,13 @@ test('a built-in layout cannot be deleted', async ({ app, screens }) => {
   await expect(app.getButton('Show on deck')).toBeVisible();
   await expect(app.getButton('Delete')).toBeHidden();
 });
+
+test('the list scrolls to its last layout', async ({ app, page, screens }) => {
+  await app.launchPaired();
+  await screens.openLibrary();
+  await screens.getItem('Audacity').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(screens.getItem('VLC')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+});

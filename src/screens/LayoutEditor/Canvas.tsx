@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native-gesture-handler';
 import Chip from '../../components/Chip';
 import LeftToRight from '../../components/LeftToRight';
 import { MIN_TOUCH_SIZE, SPACING } from '../../constants/design';

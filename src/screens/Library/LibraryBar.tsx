@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import ChipBar from '../../components/ChipBar';
-import IconButton from '../../components/IconButton';
-import SearchField from '../../components/SearchField';
+import SearchAddBar from '../../components/SearchAddBar';
 import { SPACING } from '../../constants/design';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { LIBRARY_FILTERS, type LibraryFilter } from './libraryRows';
@@ -46,18 +44,15 @@ const LibraryBar = ({
       {!isSingleRow && filterBar}
       <View style={styles.row}>
         {isSingleRow && <View style={styles.inlineFilters}>{filterBar}</View>}
-        <SearchField
-          placeholder={t('layouts.search')}
-          value={query}
-          style={styles.search}
-          onChange={onQueryChange}
-        />
-        <IconButton
-          icon={Plus}
-          label={t('layouts.create')}
-          variant="filled"
-          onPress={onCreate}
-        />
+        <View style={styles.search}>
+          <SearchAddBar
+            placeholder={t('layouts.search')}
+            query={query}
+            addLabel={t('layouts.create')}
+            onQueryChange={onQueryChange}
+            onAdd={onCreate}
+          />
+        </View>
       </View>
     </>
   );
