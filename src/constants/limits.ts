@@ -9,3 +9,5 @@ export const MAX_PAUSE_MS = 60_000;
 
 /** Digits in a pairing code and in a sign-in code. */
 export const CODE_LENGTH = 6;
+
+export const MAX_PORT = 65_535;

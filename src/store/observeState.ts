@@ -18,3 +18,24 @@ export function observeState<Value>(
   listener(previous);
   return unsubscribe;
 }
+
+/** Calls `onTimeout` when a selected value has not changed for its timeout. An undefined timeout never expires. */
+export function observeStateTimeout<Value>(
+  store: AppStore,
+  selectValue: (state: RootState) => Value,
+  getTimeoutMs: (value: Value) => number | undefined,
+  onTimeout: () => void,
+): Unsubscribe {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = observeState(store, selectValue, value => {
+    clearTimeout(timer);
+    const timeoutMs = getTimeoutMs(value);
+    if (timeoutMs !== undefined) {
+      timer = setTimeout(onTimeout, timeoutMs);
+    }
+  });
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MAX_PORT } from '../constants/limits';
 import { createIntegerSchema, IdSchema, TimestampSchema } from './common';
 
 export const ComputerSchema = v.object({
@@ -7,7 +8,7 @@ export const ComputerSchema = v.object({
   pairingId: IdSchema,
   name: v.string(),
   host: v.string(),
-  port: createIntegerSchema(1, 65_535),
+  port: createIntegerSchema(1, MAX_PORT),
   lastSeen: TimestampSchema,
 });
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MAX_PORT } from '../constants/limits';
 import { DEFAULT_PORT } from '../constants/link';
 import type { Address, DiscoveredComputer } from '../types/computer';
 import { normalizeDigits } from './text';
@@ -8,7 +9,6 @@ export type ParsedAddress =
   | { ok: true; address: Address }
   | { ok: false; error: AddressError };
 
-const MAX_PORT = 65_535;
 const HOST_NAME_PATTERN = /^[a-z0-9][a-z0-9-]*(\.[a-z0-9][a-z0-9-]*)*$/;
 const NUMERIC_HOST_PATTERN = /^[\d.]+$/;
 

@@ -1,4 +1,4 @@
-import { listMenuCommands, listMenuEntries, parseMenuPath } from './menuPath';
+import { listLeafEntries, listMenuEntries, parseMenuPath } from './menuPath';
 
 const MENU_BAR = [
   {
@@ -36,7 +36,7 @@ describe('menu tree', () => {
   });
 
   it('lists commands at every depth, without submenus', () => {
-    expect(listMenuCommands(MENU_BAR).map(({ path }) => path)).toEqual([
+    expect(listLeafEntries(MENU_BAR).map(({ path }) => path)).toEqual([
       ['File', 'Save'],
       ['File', 'Export', 'PDF…'],
     ]);

@@ -1,4 +1,5 @@
 import type { MenuItem } from '../types/query';
+import { collapseWhiteSpace } from './text';
 
 export interface MenuEntry {
   path: string[];
@@ -9,9 +10,7 @@ const SEPARATOR = /->|[>›→▸]/;
 
 /** Parses "File > Export...". Returns null unless the path has a menu and an item. */
 export function parseMenuPath(text: string): string[] | null {
-  const path = text
-    .split(SEPARATOR)
-    .map(title => title.trim().replace(/\s+/g, ' '));
+  const path = text.split(SEPARATOR).map(collapseWhiteSpace);
   return path.length >= 2 && !path.includes('') ? path : null;
 }
 
@@ -33,14 +32,14 @@ export function listMenuEntries(
 }
 
 /** Returns every item that has no submenu, at any depth. */
-export function listMenuCommands(
+export function listLeafEntries(
   items: readonly MenuItem[],
   parentPath: readonly string[] = [],
 ): MenuEntry[] {
   return items.flatMap(item => {
     const path = [...parentPath, item.title];
     return item.children
-      ? listMenuCommands(item.children, path)
+      ? listLeafEntries(item.children, path)
       : [{ path, item }];
   });
 }

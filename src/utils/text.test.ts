@@ -1,22 +1,22 @@
 import fc from 'fast-check';
-import { filterByQuery, normalizeSearchText } from './text';
+import { filterByQuery, normalizeSearchText, truncateText } from './text';
 
 const CITIES = ['São Paulo', 'Köln', 'Paris'];
-const search = query => filterByQuery(CITIES, query, city => city);
+const searchCities = query => filterByQuery(CITIES, query, city => city);
 
 test.each(['sao paulo', '  SÃO   PAULO ', 'paulo sa'])(
   '%j finds São Paulo',
   query => {
-    expect(search(query)).toEqual(['São Paulo']);
+    expect(searchCities(query)).toEqual(['São Paulo']);
   },
 );
 
 test('a blank query finds everything', () => {
-  expect(search(' ')).toEqual(CITIES);
+  expect(searchCities(' ')).toEqual(CITIES);
 });
 
 test('a query is text, not a pattern', () => {
-  expect(search('.*')).toEqual([]);
+  expect(searchCities('.*')).toEqual([]);
 });
 
 test('composed and decomposed text normalize alike', () => {
@@ -28,3 +28,13 @@ test('composed and decomposed text normalize alike', () => {
     }),
   );
 });
+
+test.each([
+  [2, 'a'],
+  [3, 'a🎬'],
+])(
+  'truncating to %i units leaves no half of an emoji',
+  (maxLength, expected) => {
+    expect(truncateText('a🎬b', maxLength)).toBe(expected);
+  },
+);

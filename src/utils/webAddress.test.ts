@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseWebAddress } from './webAddress';
+import { getUrlHost, parseWebAddress } from './webAddress';
 
 describe('parseWebAddress', () => {
   it.each([
@@ -35,5 +35,15 @@ describe('parseWebAddress', () => {
         },
       ),
     );
+  });
+});
+
+describe('getUrlHost', () => {
+  test.each([
+    'https://rates.example/v1/secret',
+    'https://rates.example?key=secret',
+    'https://ana:secret@rates.example/',
+  ])('omits the secret of %s', url => {
+    expect(getUrlHost(url)).toBe('rates.example');
   });
 });

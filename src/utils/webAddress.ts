@@ -1,8 +1,9 @@
+import { MAX_PORT } from '../constants/limits';
+
 const WEB_ADDRESS =
   /^(?:(https?):\/\/)?([^\s/\\?#:@[\]]+|\[[\da-f:]+\])(:\d{1,5})?([/?#].*)?$/i;
 const LOCAL_HOST = /^(localhost|.+\.local|[\d.]+|\[.+\])$/i;
 const DOMAIN_NAME = /^[^.]+(\.[^.]+)+$/;
-const MAX_PORT = 65_535;
 
 /**
  * Returns the HTTP or HTTPS URL of a typed address, or null. Without a scheme, an IP address or a
@@ -22,4 +23,9 @@ export function parseWebAddress(text: string): string | null {
   const scheme = typedScheme ?? (isLocal ? 'http' : 'https');
   const origin = `${scheme}://${host}${port}`.toLowerCase();
   return origin + suffix.replace(/\s/g, encodeURIComponent);
+}
+
+/** Returns the host and port of `url`, without its credentials, path and query, which can hold an API key. */
+export function getUrlHost(url: string): string {
+  return url.replace(/^\w+:\/\/([^/?#]*@)?|[/?#].*$/g, '');
 }

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { SPACING } from '../../constants/design';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import SearchField from '../SearchField';
 import ListStatus, { type ListSource } from './ListStatus';
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface SearchListProps<Item> {
   placeholder: string;
@@ -30,7 +30,7 @@ const SearchList = <Item,>({
 }: SearchListProps<Item>) => {
   const isFiltered = query.trim() !== '';
   const isIncomplete = source && !source.result?.ok && !isFiltered;
-  const isShortWindow = useIsShortWindow();
+  const { isPhoneLandscape } = useWindowLayout();
   const controls = (
     <View style={styles.rows}>
       <SearchField
@@ -43,14 +43,14 @@ const SearchList = <Item,>({
   );
   return (
     <View style={styles.container}>
-      {!isShortWindow && controls}
+      {!isPhoneLandscape && controls}
       <BottomSheetFlatList<Item>
         data={items}
         keyExtractor={(_item: Item, index: number) => String(index)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
         renderItem={({ item }: { item: Item }) => renderItem(item)}
-        ListHeaderComponent={isShortWindow ? controls : null}
+        ListHeaderComponent={isPhoneLandscape ? controls : null}
         ListFooterComponent={
           items.length === 0 || isIncomplete ? (
             <ListStatus source={source} isFiltered={isFiltered} />

@@ -1,22 +1,21 @@
 import { MAX_LABEL_LENGTH } from '../../constants/limits';
 import type { Action, ActionSuggestion } from '../../types/action';
 import { getValueRange } from '../../utils/actionUsage';
+import { truncateText } from '../../utils/text';
 import { getActionIconName } from './actionKinds';
 import { describeAction, type DescriptionContext } from './describeAction';
 
 const TRAILING_ELLIPSIS = /(…|\.\.\.)$/;
 const URL_PATH = /[/?#].*/;
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 export function suggestControl(
   action: Action,
   context: DescriptionContext,
 ): ActionSuggestion {
+  const { title } = describeAction(action, context);
+  const suffixPattern = 'url' in action.payload ? URL_PATH : TRAILING_ELLIPSIS;
   return {
-    label: describeAction(action, context)
-      .title.replace('url' in action.payload ? URL_PATH : TRAILING_ELLIPSIS, '')
-      .slice(0, MAX_LABEL_LENGTH)
-      .replace(TRAILING_HIGH_SURROGATE, ''),
+    label: truncateText(title.replace(suffixPattern, ''), MAX_LABEL_LENGTH),
     icon: getActionIconName(action, context.plugins),
     range: getValueRange(action, context.plugins),
   };

@@ -1,55 +1,15 @@
 import { useMemo } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
 import { useTokens } from '../../hooks/useTokens';
-import { calculateStepLength, measureSliderMove } from '../../utils/sliderDrag';
 import AdjustableTarget from './AdjustableTarget';
 import type { ControlProps } from './controlProps';
 import Readout from './Readout';
 import SliderFader from './SliderFader';
-import { calculateSliderLayout, type SliderLayout } from './sliderLayout';
+import { calculateSliderLayout } from './sliderLayout';
 import SliderPanel from './SliderPanel';
 import { usePanelLabel } from './usePanelLabel';
-import { useStepper, type Stepper } from './useStepper';
-import { useTouchGesture, type TouchHandlers } from './useTouchGesture';
-
-/** Only movement counts, never the point of touch-down, so the value cannot jump. */
-function useSliderHandlers(
-  { scale, beginSteps, moveSteps, endSteps }: Stepper,
-  { isVertical, travel }: SliderLayout,
-  breadth: number,
-): TouchHandlers {
-  const previousPoint = useSharedValue({ x: 0, y: 0 });
-  return useMemo(() => {
-    const stepLength = calculateStepLength(travel, scale?.stepCount ?? null);
-    const track = { isVertical, breadth, stepLength };
-    return {
-      onStart: point => {
-        'worklet';
-        previousPoint.set(point);
-        beginSteps();
-      },
-      onMove: point => {
-        'worklet';
-        moveSteps(measureSliderMove(track, previousPoint.get(), point));
-        previousPoint.set(point);
-      },
-      onFingersChange: point => {
-        'worklet';
-        previousPoint.set(point);
-      },
-      onEnd: endSteps,
-    };
-  }, [
-    scale,
-    isVertical,
-    travel,
-    breadth,
-    previousPoint,
-    beginSteps,
-    moveSteps,
-    endSteps,
-  ]);
-}
+import { useSliderHandlers } from './useSliderHandlers';
+import { useStepper } from './useStepper';
+import { useTouchGesture } from './useTouchGesture';
 
 const SliderControl = (props: ControlProps) => {
   const { control, width, height, isDisabled } = props;

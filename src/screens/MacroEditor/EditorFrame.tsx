@@ -31,8 +31,7 @@ const EditorFrame = ({
   onRename,
 }: EditorFrameProps) => {
   const { t } = useTranslation();
-  const { isTablet, isLandscape } = useWindowLayout();
-  const hasSideColumn = isLandscape && !isTablet;
+  const { isTablet, isPhoneLandscape } = useWindowLayout();
   return (
     <Screen
       title={name || t('macros.untitled')}
@@ -57,14 +56,14 @@ const EditorFrame = ({
           </Text>
         </>
       }
-      bottomBar={!hasSideColumn && bar}
+      bottomBar={!isPhoneLandscape && bar}
     >
       <View style={styles.panes}>
         <View style={styles.listPane}>
           {list}
-          {!hasSideColumn && palette}
+          {!isPhoneLandscape && palette}
         </View>
-        {hasSideColumn && (
+        {isPhoneLandscape && (
           <ScrollView
             style={styles.sideColumn}
             contentContainerStyle={styles.sideContent}

@@ -13,10 +13,7 @@ import { useMacroTest } from './useMacroTest';
 import { useStepEditor } from './useStepEditor';
 import { useStepScroller } from './useStepScroller';
 
-const MacroEditorScreen = ({
-  route,
-  navigation,
-}: ScreenProps<'MacroEditor'>) => {
+const MacroEditorScreen = ({ route }: ScreenProps<'MacroEditor'>) => {
   const { t } = useTranslation();
   const showToast = useToast();
   const draft = useMacroDraft(route.params);
@@ -33,14 +30,8 @@ const MacroEditorScreen = ({
   useEffect(() => revealStep(selectedIndex), [revealStep, selectedIndex]);
   useEffect(() => revealStep(reachedIndex), [revealStep, reachedIndex]);
 
-  useEffect(() => {
-    if (draft.isSaved) {
-      navigation.goBack();
-    }
-  }, [draft.isSaved, navigation]);
-
   const saveWithName = (name: string) => {
-    draft.saveWithName(name);
+    draft.saveAndClose(name);
     showToast({ message: t('macros.saved', { name }) });
   };
 

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import { useEditHistory } from '../../hooks/useEditHistory';
 import {
   deleteMacroDraft,
@@ -47,7 +48,7 @@ export function useMacroDraft(parameters: RouteParameters['MacroEditor']) {
   const initialMacro = useInitialMacro(parameters);
   const { value, applyEdit, ...history } = useEditHistory(() => initialMacro);
   const { id, name, steps } = value;
-  const [isSaved, setIsSaved] = useState(false);
+  const [isSaved, closeAfterSave] = useCloseAfterSave();
   const hasUnsavedChanges =
     !isSaved && (initialMacro.isResumed || value !== initialMacro);
 
@@ -75,7 +76,6 @@ export function useMacroDraft(parameters: RouteParameters['MacroEditor']) {
     name,
     steps,
     history,
-    isSaved,
     hasUnsavedChanges,
     editSteps,
     setName(newName: string) {
@@ -83,9 +83,9 @@ export function useMacroDraft(parameters: RouteParameters['MacroEditor']) {
         applyEdit(macro => ({ ...macro, name: newName }));
       }
     },
-    saveWithName(savedName: string) {
+    saveAndClose(savedName: string) {
       dispatch(saveMacro({ id, name: savedName, steps: removeStepIds(steps) }));
-      setIsSaved(true);
+      closeAfterSave();
     },
     discardChanges() {
       dispatch(deleteMacroDraft(id));

@@ -13,7 +13,7 @@ import NameSheet from '../../components/NameSheet';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useToast } from '../../hooks/useToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import {
   deleteMacroWithDraft,
   duplicateMacro,
@@ -33,19 +33,17 @@ const MacroMenu = ({ macro, isOpen, onClose }: MacroMenuProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const { layouts, voiceCommands, isUsed } = useMacroUsage(macro.id);
   const [isRenaming, setIsRenaming] = useState(false);
   const { name } = macro;
 
   const handleDelete = () => {
     const restoreMacro = dispatch(deleteMacroWithDraft(macro));
-    showToast({
-      message: t(isUsed ? 'macros.list.deletedInUse' : 'common.deleted', {
-        name,
-      }),
-      action: { label: t('common.undo'), onPress: restoreMacro },
-    });
+    showUndoToast(
+      t(isUsed ? 'macros.list.deletedInUse' : 'common.deleted', { name }),
+      restoreMacro,
+    );
   };
 
   const openLayout = (layoutId: string) => {

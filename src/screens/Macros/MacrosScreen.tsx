@@ -14,7 +14,7 @@ import { selectMacros } from '../../store/macros/selectors';
 import type { Macro, Step } from '../../types/macro';
 import type { ScreenProps } from '../../types/navigation';
 import { createId } from '../../utils/id';
-import { filterByQuery } from '../../utils/text';
+import { filterByQuery, truncateText } from '../../utils/text';
 import DraftNotices from './DraftNotices';
 import GridCell, { CELL_PADDING } from './GridCell';
 import MacroMenu from './MacroMenu';
@@ -60,7 +60,7 @@ const MacrosScreen = ({ navigation }: ScreenProps<'Macros'>) => {
           query={searchText}
           addLabel={t('macros.list.create')}
           onQueryChange={setSearchText}
-          onAdd={() => createMacro(query.slice(0, MAX_NAME_LENGTH))}
+          onAdd={() => createMacro(truncateText(query, MAX_NAME_LENGTH))}
         />
       }
     >

@@ -14,19 +14,18 @@ interface ScreensaverFooterProps {
 
 const ScreensaverFooter = ({ onWake }: ScreensaverFooterProps) => {
   const { t } = useTranslation();
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { isTablet, isPhoneLandscape } = useWindowLayout();
   const attribution = useAppSelector(selectWeatherAttribution);
-  const isShort = isLandscape && !isTablet;
   return (
-    <View style={[styles.footer, isShort && styles.shortFooter]}>
+    <View style={[styles.footer, isPhoneLandscape && styles.shortFooter]}>
       <AdStrip
         style={[
           styles.ad,
           isTablet && styles.tabletAd,
-          isShort && styles.shortAd,
+          isPhoneLandscape && styles.shortAd,
         ]}
       />
-      <View style={[styles.captions, isShort && styles.shortCaptions]}>
+      <View style={[styles.captions, isPhoneLandscape && styles.shortCaptions]}>
         <WidgetText role="button" tone="secondary" size={13} onPress={onWake}>
           {t('widgets.screensaver.wake')}
         </WidgetText>

@@ -1,14 +1,12 @@
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
-import SearchField from '../../components/SearchField';
+import SearchAddBar from '../../components/SearchAddBar';
 import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
@@ -50,20 +48,13 @@ const VoiceCommandsScreen = () => {
     <Screen
       title={t('voice.title')}
       bottomBar={
-        <View style={styles.bar}>
-          <SearchField
-            placeholder={t('voice.list.search')}
-            value={query}
-            style={styles.fill}
-            onChange={setQuery}
-          />
-          <IconButton
-            icon={Plus}
-            label={t('voice.list.create')}
-            variant="filled"
-            onPress={createCommand}
-          />
-        </View>
+        <SearchAddBar
+          placeholder={t('voice.list.search')}
+          query={query}
+          addLabel={t('voice.list.create')}
+          onQueryChange={setQuery}
+          onAdd={createCommand}
+        />
       }
     >
       <View style={styles.panes}>
@@ -111,7 +102,6 @@ const VoiceCommandsScreen = () => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  bar: { flexDirection: 'row', gap: SPACING.gap },
   panes: { flex: 1, flexDirection: 'row' },
   list: {
     gap: SPACING.small,

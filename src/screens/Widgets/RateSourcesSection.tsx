@@ -12,20 +12,18 @@ import Notice from '../../components/Notice';
 import Section from '../../components/Section';
 import Sheet from '../../components/Sheet';
 import { useToast } from '../../hooks/useToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { describeFailure } from '../../i18n/describeFailure';
+import { getUrlHost } from '../../utils/webAddress';
 import RateSourceForm, { describeSourceFailure } from './RateSourceForm';
 import { useRateSources } from './useRateSources';
 
 const MAX_SOURCE_COUNT = 4;
 
-/** Returns the host alone, because the rest of a URL can hold an API key. */
-function getHost(url: string): string {
-  return url.replace(/^\w+:\/\/([^/?#]*@)?|[/?#].*$/g, '');
-}
-
 const RateSourcesSection = () => {
   const { t } = useTranslation();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const { result, changeSource } = useRateSources();
   const [isFormOpen, setIsFormOpen] = useState(false);
 
@@ -44,17 +42,13 @@ const RateSourcesSection = () => {
 
   const removeSource = async (url: string) => {
     const removed = await changeSource('removeRateSource', url);
-    showToast(
-      removed.ok
-        ? {
-            message: t('common.deleted', { name: getHost(url) }),
-            action: {
-              label: t('common.undo'),
-              onPress: () => restoreSource(url),
-            },
-          }
-        : { message: describeFailure(t, removed) },
-    );
+    if (removed.ok) {
+      showUndoToast(t('common.deleted', { name: getUrlHost(url) }), () =>
+        restoreSource(url),
+      );
+    } else {
+      showToast({ message: describeFailure(t, removed) });
+    }
   };
 
   return (
@@ -66,12 +60,12 @@ const RateSourcesSection = () => {
           <ListRow
             key={url}
             icon={Globe}
-            title={getHost(url)}
+            title={getUrlHost(url)}
             trailing={
               <IconButton
                 icon={Trash}
                 tone="secondary"
-                label={t('widgets.sources.remove', { name: getHost(url) })}
+                label={t('widgets.sources.remove', { name: getUrlHost(url) })}
                 onPress={() => removeSource(url)}
               />
             }

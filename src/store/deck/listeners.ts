@@ -5,8 +5,8 @@ import { SceneRenamedMessageSchema } from '../../types/messages';
 import { createFailure } from '../../services/link/Link';
 import { listBindings } from '../../utils/bindings';
 import { selectIsConnected } from '../connection/selectors';
-import { observeState } from '../observeState';
-import type { AppStore, ListenerContext } from '../types';
+import { observeState, observeStateTimeout } from '../observeState';
+import type { ListenerContext } from '../types';
 import { followFrontApp, followLayoutChanges } from './paneListeners';
 import { renameScene } from './renameScene';
 import { selectDeckMessage, selectVisiblePanes } from './selectors';
@@ -20,22 +20,6 @@ const selectBindings = createSelector(
   (panes, isConnected) => (isConnected ? listBindings(panes) : null),
 );
 
-function expireMessages(store: AppStore): Unsubscribe[] {
-  let expiryTimer: ReturnType<typeof setTimeout> | undefined;
-  return [
-    observeState(store, selectDeckMessage, message => {
-      clearTimeout(expiryTimer);
-      if (message) {
-        expiryTimer = setTimeout(
-          () => store.dispatch(setDeckMessage(null)),
-          MESSAGE_DURATION_MS,
-        );
-      }
-    }),
-    () => clearTimeout(expiryTimer),
-  ];
-}
-
 export function startListeners({
   store,
   link,
@@ -43,7 +27,12 @@ export function startListeners({
   return [
     followLayoutChanges(store),
     ...followFrontApp(store),
-    ...expireMessages(store),
+    observeStateTimeout(
+      store,
+      selectDeckMessage,
+      message => (message ? MESSAGE_DURATION_MS : undefined),
+      () => store.dispatch(setDeckMessage(null)),
+    ),
     observeState(store, selectBindings, controls => {
       if (controls) {
         link.send({ t: 'bind', controls });

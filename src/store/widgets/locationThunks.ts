@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import { i18n } from '../../i18n';
-import { ApiError } from '../../services/api/ApiError';
+import { getApiErrorCode } from '../../services/api/ApiError';
 import { fetchWeather } from '../../services/api/weather';
 import { LocationSchema, type WidgetLocation } from '../../types/widget';
 import { parseCoordinates, type Coordinates } from '../../utils/coordinates';
 import { selectDeviceLanguage } from '../../utils/language';
 import { isKnownTimeZone } from '../../utils/localTime';
+import { collapseWhiteSpace } from '../../utils/text';
 import type { AppThunk } from '../types';
 import { setWidgetLocation } from './settingsSlice';
 
@@ -41,9 +42,9 @@ async function fetchCityLocation(
 }
 
 function classifySearchError(error: unknown): CitySearchError {
-  return error instanceof ApiError &&
-    (error.code === 'cityNotFound' || error.code === 'notConfigured')
-    ? error.code
+  const code = getApiErrorCode(error);
+  return code === 'cityNotFound' || code === 'notConfigured'
+    ? code
     : 'unreachable';
 }
 
@@ -83,7 +84,7 @@ export function locateCity(
   text: string,
 ): AppThunk<Promise<CitySearchError | null>> {
   return async (dispatch, _getState, { services }) => {
-    const city = text.replace(/\s+/g, ' ').trim();
+    const city = collapseWhiteSpace(text);
     if (city === '') {
       return 'empty';
     }

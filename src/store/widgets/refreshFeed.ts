@@ -1,4 +1,4 @@
-import { ApiError } from '../../services/api/ApiError';
+import { getApiErrorCode } from '../../services/api/ApiError';
 import { fetchWeather } from '../../services/api/weather';
 import { createFailure } from '../../services/link/Link';
 import type { Runtime } from '../../services/runtime';
@@ -58,8 +58,7 @@ const loadWeather: FeedLoader = async ({ services }, location) => {
       },
     };
   } catch (error) {
-    const hasNoServer =
-      error instanceof ApiError && error.code === 'notConfigured';
+    const hasNoServer = getApiErrorCode(error) === 'notConfigured';
     return createFailure(hasNoServer ? 'unsupported' : 'failed');
   }
 };

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { collapseWhiteSpace } from '../../../utils/text';
 import TextField from '../../TextField';
 import type { EditorProps } from './types';
 
@@ -11,7 +12,7 @@ const ClickTextEditor = ({ draft, onChange }: EditorProps) => {
 
   const handleChangeText = (changed: string) => {
     setTyped(changed);
-    const text = changed.trim().replace(/\s+/g, ' ');
+    const text = collapseWhiteSpace(changed);
     onChange(text === '' ? null : { kind: 'clickText', payload: { text } });
   };
 

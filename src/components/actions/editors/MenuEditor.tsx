@@ -6,7 +6,7 @@ import { selectBuiltInLayouts } from '../../../store/layouts/selectors';
 import type { ComputerApp } from '../../../types/query';
 import { findLayoutForApp } from '../../../utils/layoutSelection';
 import {
-  listMenuCommands,
+  listLeafEntries,
   listMenuEntries,
   parseMenuPath,
   type MenuEntry,
@@ -49,7 +49,7 @@ const MenuEditor = ({ bundleId, draft, onChange }: EditorProps) => {
         // A new key starts each submenu at its first row.
         key={openedPath.join()}
         placeholder={t('actions.menu.search')}
-        choices={listMenuCommands(menuBar).map(createChoice)}
+        choices={listLeafEntries(menuBar).map(createChoice)}
         browseChoices={listMenuEntries(menuBar, path).map(entry => ({
           ...createChoice(entry),
           subtitle: '',

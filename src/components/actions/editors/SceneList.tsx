@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useComputerQuery } from '../../../hooks/useComputerQuery';
-import type { Action } from '../../../types/action';
+import { createSceneAction } from '../../../utils/scenes';
 import ChoiceList from './ChoiceList';
 import type { EditorProps } from './types';
-
-function createSceneAction(scene: string): Action {
-  return { kind: 'scene', payload: { scene } };
-}
 
 const SceneList = ({ draft, onChange }: EditorProps) => {
   const { t } = useTranslation();

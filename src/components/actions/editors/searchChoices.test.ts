@@ -1,10 +1,6 @@
 import { i18n } from '../../../i18n';
-import type { Action } from '../../../types/action';
+import { createSceneAction } from '../../../utils/scenes';
 import { searchChoices } from './searchChoices';
-
-function createSceneAction(scene: string): Action {
-  return { kind: 'scene', payload: { scene } };
-}
 
 function searchScenes(text: string) {
   return searchChoices(text, {
