@@ -53,3 +53,13 @@ test('unsubscribing cancels a scheduled reconnection', () => {
 
   expect(sockets).toHaveLength(1);
 });
+
+test('a socket that opens after unsubscribing is closed', () => {
+  const unsubscribe = watchSlots('https://api.example', 'token', () => {});
+  unsubscribe();
+  const close = jest.spyOn(sockets[0], 'close');
+
+  sockets[0].onopen();
+
+  expect(close).toHaveBeenCalledTimes(1);
+});

@@ -23,6 +23,11 @@ export function watchSlots(
   function openSocket(): WebSocket {
     const newSocket = new WebSocket(url, ['session', sessionToken]);
     newSocket.onopen = () => {
+      // Android ignores close() on a socket that is still connecting.
+      if (isStopped) {
+        newSocket.close();
+        return;
+      }
       failureCount = 0;
       onChange();
     };
