@@ -2,6 +2,7 @@ import { buildControl, buildMacro } from '../../../test/builders';
 import { CONTROLS } from '../../../test/deckLayouts';
 import { openDeckStore } from '../../../test/deckStore';
 import { createSceneAction } from '../../utils/scenes';
+import { saveMacroDraft } from '../macros/draftSlice';
 import { saveMacro } from '../macros/slice';
 import { saveVoiceCommand } from '../voice/slice';
 import { MESSAGE_DURATION_MS } from './listeners';
@@ -75,4 +76,16 @@ test('a renamed scene is updated in layouts, macros and voice commands', async (
   ]);
   expect(macros['macro-1'].steps).toMatchObject([{ action: expectedAction }]);
   expect(voiceCommands['command-1'].action).toEqual(expectedAction);
+});
+
+test("a renamed scene is updated in a macro's unsaved draft", async () => {
+  const [action, expectedAction] = ['Camera', 'Face'].map(createSceneAction);
+  const { store, computer } = await openDeckStore();
+  store.dispatch(
+    saveMacroDraft(buildMacro({ steps: [{ type: 'action', action }] })),
+  );
+  computer.sendMessage({ t: 'sceneRenamed', from: 'Camera', to: 'Face' });
+  expect(store.getState().macroDrafts['macro-1'].steps).toMatchObject([
+    { action: expectedAction },
+  ]);
 });

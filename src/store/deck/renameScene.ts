@@ -1,7 +1,8 @@
 import type { Action } from '../../types/action';
-import type { Step } from '../../types/macro';
+import type { Macro, Step } from '../../types/macro';
 import { createSceneAction, resolveSceneName } from '../../utils/scenes';
 import { saveLayout } from '../layouts/slice';
+import { saveMacroDraft } from '../macros/draftSlice';
 import { saveMacro } from '../macros/slice';
 import type { AppThunk } from '../types';
 import { saveVoiceCommand } from '../voice/slice';
@@ -13,9 +14,18 @@ export function renameScene(from: string, to: string): AppThunk {
     owner.action !== undefined && resolveSceneName(owner.action, []) === from;
   const isStepAffected = (step: Step) =>
     step.type === 'action' && isAffected(step);
+  const listRenamedMacros = (macros: Record<string, Macro>) =>
+    Object.values(macros)
+      .filter(({ steps }) => steps.some(isStepAffected))
+      .map(macro => ({
+        ...macro,
+        steps: macro.steps.map(step =>
+          isStepAffected(step) ? { ...step, action } : step,
+        ),
+      }));
 
   return (dispatch, getState) => {
-    const { layouts, macros, voiceCommands } = getState();
+    const { layouts, macros, macroDrafts, voiceCommands } = getState();
     for (const layout of Object.values(layouts)) {
       if (layout.controls.some(isAffected)) {
         const controls = layout.controls.map(control => {
@@ -25,14 +35,10 @@ export function renameScene(from: string, to: string): AppThunk {
         dispatch(saveLayout({ ...layout, controls }));
       }
     }
-    for (const macro of Object.values(macros)) {
-      if (macro.steps.some(isStepAffected)) {
-        const steps = macro.steps.map(step =>
-          isStepAffected(step) ? { ...step, action } : step,
-        );
-        dispatch(saveMacro({ ...macro, steps }));
-      }
-    }
+    listRenamedMacros(macros).forEach(macro => dispatch(saveMacro(macro)));
+    listRenamedMacros(macroDrafts).forEach(draft =>
+      dispatch(saveMacroDraft(draft)),
+    );
     for (const command of Object.values(voiceCommands).filter(isAffected)) {
       dispatch(saveVoiceCommand({ ...command, action }));
     }
