@@ -5,15 +5,11 @@ const CssGradient = ({
   colors,
   start = { x: 0.5, y: 0 },
   end = { x: 0.5, y: 1 },
-  locations,
   style,
 }: GradientProps) => {
   const angle = Math.atan2(end.x - start.x, start.y - end.y);
-  const stops = colors.map((color, index) =>
-    locations ? `${color} ${locations[index] * 100}%` : color,
-  );
   const gradientStyle = {
-    backgroundImage: `linear-gradient(${angle}rad, ${stops.join(', ')})`,
+    backgroundImage: `linear-gradient(${angle}rad, ${colors.join(', ')})`,
   } as ViewStyle;
   return <View style={[style, gradientStyle]} />;
 };

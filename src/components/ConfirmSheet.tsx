@@ -13,7 +13,6 @@ interface ConfirmSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   tone?: ToneName;
-  isBusy?: boolean;
   onConfirm(): void;
   onCancel(): void;
 }
@@ -25,7 +24,6 @@ const ConfirmSheet = ({
   confirmLabel,
   cancelLabel,
   tone = 'danger',
-  isBusy,
   onConfirm,
   onCancel,
 }: ConfirmSheetProps) => {
@@ -41,12 +39,7 @@ const ConfirmSheet = ({
           label={cancelLabel ?? t('common.cancel')}
           onPress={onCancel}
         />
-        <Button
-          tone={tone}
-          label={confirmLabel}
-          isBusy={isBusy}
-          onPress={onConfirm}
-        />
+        <Button tone={tone} label={confirmLabel} onPress={onConfirm} />
       </ButtonRow>
     </Sheet>
   );

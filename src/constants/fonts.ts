@@ -17,7 +17,7 @@ export const THEME_FONT_NAMES = [
   'Barlow',
 ] as const;
 
-export type ThemeFontName = (typeof THEME_FONT_NAMES)[number];
+type ThemeFontName = (typeof THEME_FONT_NAMES)[number];
 
 export const THEME_FONTS: Record<
   ThemeFontName,

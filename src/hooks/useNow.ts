@@ -4,7 +4,7 @@ import { useAppSelector } from './useAppSelector';
 
 /** Returns the time in epoch milliseconds, updated at each multiple of `intervalMs`. */
 export function useNow(intervalMs: number): number {
-  const [now, setNow] = useState(Date.now);
+  const [nowMs, setNowMs] = useState(Date.now);
   const isAppInForeground = useAppSelector(selectIsAppInForeground);
 
   useEffect(() => {
@@ -14,12 +14,12 @@ export function useNow(intervalMs: number): number {
     let timer: ReturnType<typeof setTimeout>;
     function updateNow(): void {
       const current = Date.now();
-      setNow(current);
+      setNowMs(current);
       timer = setTimeout(updateNow, intervalMs - (current % intervalMs));
     }
     updateNow();
     return () => clearTimeout(timer);
   }, [intervalMs, isAppInForeground]);
 
-  return now;
+  return nowMs;
 }

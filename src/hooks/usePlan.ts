@@ -5,6 +5,8 @@ import { useAppSelector } from './useAppSelector';
 import { useNow } from './useNow';
 
 export function usePlan(): Plan {
-  const now = useNow(MINUTE_MS);
-  return useAppSelector(state => calculatePlan(selectEntitlement(state), now));
+  const nowMs = useNow(MINUTE_MS);
+  return useAppSelector(state =>
+    calculatePlan(selectEntitlement(state), nowMs),
+  );
 }

@@ -60,7 +60,6 @@ export interface GradientProps {
   colors: string[];
   start?: { x: number; y: number };
   end?: { x: number; y: number };
-  locations?: number[];
   style?: StyleProp<ViewStyle>;
 }
 

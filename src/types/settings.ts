@@ -17,5 +17,4 @@ export const SettingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
-export type HapticStrength = Settings['hapticStrength'];
 export type Language = (typeof LANGUAGES)[number];

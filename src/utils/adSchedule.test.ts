@@ -98,11 +98,11 @@ test('no sequence of opportunities gives more than 3 ads a day, or two within 2 
   fc.assert(
     fc.property(delaysMinutes, delays => {
       const shownTimes: number[] = [];
-      let now = NOON;
+      let nowMs = NOON;
       for (const delay of delays) {
-        now += delay * MINUTE_MS;
-        if (isFullscreenAdAllowed(buildAdState(shownTimes), IDLE, now)) {
-          shownTimes.push(now);
+        nowMs += delay * MINUTE_MS;
+        if (isFullscreenAdAllowed(buildAdState(shownTimes), IDLE, nowMs)) {
+          shownTimes.push(nowMs);
         }
       }
 

@@ -12,32 +12,34 @@ interface UserActivity {
   isStreamOrCallActive: boolean;
 }
 
-function formatLocalDate(time: number): string {
-  const offsetMs = new Date(time).getTimezoneOffset() * MINUTE_MS;
-  return new Date(time - offsetMs).toISOString().slice(0, 10);
+function formatLocalDate(timeMs: number): string {
+  const offsetMs = new Date(timeMs).getTimezoneOffset() * MINUTE_MS;
+  return new Date(timeMs - offsetMs).toISOString().slice(0, 10);
 }
 
 /** Only a later date resets the count, so a clock that is set back causes no extra ads. */
 function countShownToday(
   { day, fullscreenShownToday }: AdState,
-  now: number,
+  nowMs: number,
 ): number {
-  return day === null || formatLocalDate(now) > day ? 0 : fullscreenShownToday;
+  return day === null || formatLocalDate(nowMs) > day
+    ? 0
+    : fullscreenShownToday;
 }
 
 export function isFullscreenAdAllowed(
   adState: AdState,
   { idleDurationMs, isStreamOrCallActive }: UserActivity,
-  now: number,
+  nowMs: number,
 ): boolean {
   const { lastFullscreenAt } = adState;
   const elapsedMs =
-    lastFullscreenAt === null ? Infinity : now - Date.parse(lastFullscreenAt);
+    lastFullscreenAt === null ? Infinity : nowMs - Date.parse(lastFullscreenAt);
   return (
     !isStreamOrCallActive &&
     idleDurationMs >= MIN_IDLE_BEFORE_FULLSCREEN_AD_MS &&
     elapsedMs >= MIN_FULLSCREEN_AD_INTERVAL_MS &&
-    countShownToday(adState, now) < MAX_FULLSCREEN_ADS_PER_DAY
+    countShownToday(adState, nowMs) < MAX_FULLSCREEN_ADS_PER_DAY
   );
 }
 
@@ -51,15 +53,15 @@ function createAdState(shownCount: number, lastShownAt: number): AdState {
 
 export function addFullscreenImpression(
   adState: AdState,
-  now: number,
+  nowMs: number,
 ): AdState {
-  return createAdState(countShownToday(adState, now) + 1, now);
+  return createAdState(countShownToday(adState, nowMs) + 1, nowMs);
 }
 
-/** Moves an impression that lies in the future to `now`, so that ads resume after the clock is set back. */
-export function alignAdStateToClock(adState: AdState, now: number): AdState {
+/** Moves an impression that lies in the future to `nowMs`, so that ads resume after the clock is set back. */
+export function alignAdStateToClock(adState: AdState, nowMs: number): AdState {
   const { lastFullscreenAt, fullscreenShownToday } = adState;
-  return lastFullscreenAt !== null && Date.parse(lastFullscreenAt) > now
-    ? createAdState(fullscreenShownToday, now)
+  return lastFullscreenAt !== null && Date.parse(lastFullscreenAt) > nowMs
+    ? createAdState(fullscreenShownToday, nowMs)
     : adState;
 }

@@ -5,7 +5,7 @@ import type { Address, DiscoveredComputer } from '../types/computer';
 import { normalizeDigits } from './text';
 
 export type AddressError = 'empty' | 'invalidHost' | 'invalidPort';
-export type ParsedAddress =
+type ParsedAddress =
   | { ok: true; address: Address }
   | { ok: false; error: AddressError };
 

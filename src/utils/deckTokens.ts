@@ -92,7 +92,7 @@ function selectFillOpacity({ colors, material }: Theme): number {
     : DENSE_GLASS_OPACITY;
 }
 
-/** Squaring a light color darkens it without turning it grey. */
+/** Squaring a light color darkens it without turning it gray. */
 function deriveEdgeColor(base: string, background: string): string {
   if (isDarkColor(base)) {
     return mixColors(base, BLACK, 0.42);

@@ -13,12 +13,12 @@ export type Plan = 'trial' | 'free' | 'pro';
 /** Counts a started day as a whole one, so the result is 0 only when the trial has ended. */
 export function calculateTrialDaysLeft(
   { trialStart, hasTrialEnded }: Entitlement,
-  now: number,
+  nowMs: number,
 ): number {
   if (hasTrialEnded) {
     return 0;
   }
-  const elapsedMs = trialStart === null ? 0 : now - Date.parse(trialStart);
+  const elapsedMs = trialStart === null ? 0 : nowMs - Date.parse(trialStart);
   const elapsedDays = Math.floor(elapsedMs / DAY_MS);
   return clamp(TRIAL_DAY_COUNT - elapsedDays, 0, TRIAL_DAY_COUNT);
 }
@@ -28,12 +28,16 @@ export function calculateProExpiry(lastVerified: string): number {
   return Date.parse(lastVerified) + OFFLINE_GRACE_PERIOD_MS;
 }
 
-export function calculatePlan(entitlement: Entitlement, now: number): Plan {
+export function calculatePlan(entitlement: Entitlement, nowMs: number): Plan {
   const { pro, lastVerified } = entitlement;
-  if (pro && lastVerified !== null && now < calculateProExpiry(lastVerified)) {
+  if (
+    pro &&
+    lastVerified !== null &&
+    nowMs < calculateProExpiry(lastVerified)
+  ) {
     return 'pro';
   }
-  return calculateTrialDaysLeft(entitlement, now) > 0 ? 'trial' : 'free';
+  return calculateTrialDaysLeft(entitlement, nowMs) > 0 ? 'trial' : 'free';
 }
 
 export function hasSession({ email, refusal }: Entitlement): boolean {
@@ -42,7 +46,7 @@ export function hasSession({ email, refusal }: Entitlement): boolean {
 
 export function isVerificationDue(
   entitlement: Entitlement,
-  now: number,
+  nowMs: number,
 ): boolean {
   if (!hasSession(entitlement)) {
     return false;
@@ -51,7 +55,7 @@ export function isVerificationDue(
   if (unverifiedReceipt !== null || lastChecked === null) {
     return true;
   }
-  const elapsedMs = now - Date.parse(lastChecked);
+  const elapsedMs = nowMs - Date.parse(lastChecked);
   const wasClockSetBack = elapsedMs < 0;
   return wasClockSetBack || elapsedMs >= VERIFICATION_INTERVAL_MS;
 }

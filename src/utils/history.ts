@@ -1,4 +1,4 @@
-export interface History<Value> {
+interface History<Value> {
   past: Value[];
   present: Value;
   future: Value[];

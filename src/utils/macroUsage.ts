@@ -2,7 +2,7 @@ import type { Action } from '../types/action';
 import type { Layout } from '../types/layout';
 import type { VoiceCommand } from '../types/voiceCommand';
 
-export interface MacroUsage {
+interface MacroUsage {
   layouts: Layout[];
   voiceCommands: VoiceCommand[];
 }

@@ -56,7 +56,7 @@ export function isSpecialKey(name: string): name is keyof typeof KEY_LEGENDS {
   return Object.keys(KEY_LEGENDS).includes(name);
 }
 
-export function isModifier(name: string): name is Modifier {
+function isModifier(name: string): name is Modifier {
   return MODIFIERS.some(modifier => modifier === name);
 }
 

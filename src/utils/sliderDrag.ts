@@ -7,7 +7,7 @@ export const RELATIVE_STEP_LENGTH = 12;
 /** A shorter track still takes this drag to cross, so that a finger can select a single step. */
 const MIN_RANGE_LENGTH = 160;
 
-export interface SliderTrack {
+interface SliderTrack {
   isVertical: boolean;
   /** The slider's size across the track. Movement is finer beyond it. */
   breadth: number;

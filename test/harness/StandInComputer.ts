@@ -16,7 +16,7 @@ export class StandInComputer {
     readonly linkAddress: string,
     readonly controlUrl: string,
     readonly dataDirectory: string,
-    readonly stop: (signal?: NodeJS.Signals) => Promise<void>,
+    readonly stop: () => Promise<void>,
   ) {}
 
   static async start({

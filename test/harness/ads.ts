@@ -9,6 +9,6 @@ export function buildTrialRecords(dayCount: number) {
 
 /** Sets the device's clock forward, as the user can. Timers keep their pace. */
 export async function advanceClock(page: Page, durationMs: number) {
-  const now = await page.evaluate(() => Date.now());
-  await page.clock.setSystemTime(now + durationMs);
+  const nowMs = await page.evaluate(() => Date.now());
+  await page.clock.setSystemTime(nowMs + durationMs);
 }

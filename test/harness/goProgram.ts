@@ -75,9 +75,8 @@ export async function startGoProgram(
 
   return {
     readyMatch,
-    getOutput: () => output,
-    async stop(signal: NodeJS.Signals = 'SIGTERM') {
-      child.kill(signal);
+    async stop() {
+      child.kill();
       await exit;
     },
   };

@@ -4,7 +4,7 @@ import { MIN_TOUCH_SIZE } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useTokens } from '../../hooks/useTokens';
 import Text from '../Text';
-import { describeKey } from './describeKeys';
+import { describeKeyName } from './describeKeys';
 import type { KeyPosition } from './keyboardPages';
 import KeyLegend from './KeyLegend';
 
@@ -34,7 +34,7 @@ const KeyboardKey = ({
   return (
     <Pressable
       role="button"
-      aria-label={describeKey(t, name)}
+      aria-label={describeKeyName(t, name)}
       aria-selected={isSelected}
       onPress={() => onPress(name)}
       style={[styles.target, { flex: width }]}

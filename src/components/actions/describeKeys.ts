@@ -7,12 +7,12 @@ import {
 } from '../../utils/shortcut';
 
 /** Returns the name that a screen reader speaks for a modifier or key. */
-export function describeKey(t: TFunction, name: string): string {
+export function describeKeyName(t: TFunction, name: string): string {
   return isSpecialKey(name) ? t(`actions.keys.${name}`) : formatKey(name);
 }
 
 export function describeStroke(t: TFunction, stroke: Stroke): string {
   return listStrokeKeys(stroke)
-    .map(name => describeKey(t, name))
+    .map(name => describeKeyName(t, name))
     .join(' ');
 }

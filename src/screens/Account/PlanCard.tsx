@@ -31,9 +31,9 @@ const PlanCard = () => {
   const entitlement = useAppSelector(selectEntitlement);
   const hasAds = Boolean(getAdProvider(useRuntime().services));
   const { isTablet } = useWindowLayout();
-  const now = useNow(MINUTE_MS);
-  const plan = calculatePlan(entitlement, now);
-  const daysLeft = calculateTrialDaysLeft(entitlement, now);
+  const nowMs = useNow(MINUTE_MS);
+  const plan = calculatePlan(entitlement, nowMs);
+  const daysLeft = calculateTrialDaysLeft(entitlement, nowMs);
   const { tone, icon } = APPEARANCES[plan];
 
   return (
@@ -59,7 +59,7 @@ const PlanCard = () => {
         <ProStatus
           lastVerified={entitlement.lastVerified}
           isRefused={entitlement.refusal !== null}
-          now={now}
+          nowMs={nowMs}
         />
       )}
       {isTablet && <DeckPreview />}

@@ -7,14 +7,14 @@ import { calculateProExpiry } from '../../utils/entitlement';
 interface ProStatusProps {
   lastVerified: string;
   isRefused: boolean;
-  now: number;
+  nowMs: number;
 }
 
 /** Says when Pro was last confirmed or, while it is not being renewed, when it ends. */
-const ProStatus = ({ lastVerified, isRefused, now }: ProStatusProps) => {
+const ProStatus = ({ lastVerified, isRefused, nowMs }: ProStatusProps) => {
   const { t, i18n } = useTranslation();
   const elapsed = useElapsedLabel(lastVerified);
-  const isOverdue = now - Date.parse(lastVerified) > VERIFICATION_INTERVAL_MS;
+  const isOverdue = nowMs - Date.parse(lastVerified) > VERIFICATION_INTERVAL_MS;
   if (!isRefused && !isOverdue) {
     return <Text>{t('account.plan.pro.confirmed', { elapsed })}</Text>;
   }

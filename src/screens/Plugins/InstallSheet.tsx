@@ -10,13 +10,13 @@ interface InstallSheetProps {
 
 const InstallSheet = ({ installer }: InstallSheetProps) => {
   const { t } = useTranslation();
-  const { isOpen, review, showSources, close } = installer;
+  const { isOpen, review, showSources, closeSheet } = installer;
   return (
     <Sheet
       isOpen={isOpen}
       title={t(review ? 'plugins.review.title' : 'plugins.install.open')}
       onBack={review && showSources}
-      onClose={close}
+      onClose={closeSheet}
     >
       {review ? (
         <ReviewContent review={review} installer={installer} />

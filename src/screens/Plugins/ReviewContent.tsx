@@ -54,7 +54,7 @@ const ReviewContent = ({ review, installer }: ReviewContentProps) => {
         <Button
           variant="outlined"
           label={t('common.cancel')}
-          onPress={installer.close}
+          onPress={installer.closeSheet}
         />
         <Button
           label={t(

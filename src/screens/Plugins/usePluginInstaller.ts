@@ -19,7 +19,7 @@ export interface PluginInstaller extends InstallerState {
   showSources(): void;
   reviewSource(source: PluginSource): Promise<void>;
   installReviewed(review: PluginReview): Promise<void>;
-  close(): void;
+  closeSheet(): void;
 }
 
 export function usePluginInstaller(
@@ -71,6 +71,6 @@ export function usePluginInstaller(
     showSources: () => enterState({ isOpen: true }),
     reviewSource,
     installReviewed,
-    close: () => enterState({ ...state, isOpen: false }),
+    closeSheet: () => enterState({ ...state, isOpen: false }),
   };
 }

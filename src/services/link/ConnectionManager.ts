@@ -8,7 +8,7 @@ import type { Link } from './Link';
 import type { Credentials } from './noise';
 import type { Session, SessionOptions } from './session';
 
-export interface ConnectionTarget {
+interface ConnectionTarget {
   credentials: Credentials;
   /** The address at which the computer last answered. */
   address: Address;

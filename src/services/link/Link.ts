@@ -13,7 +13,7 @@ export interface OutgoingMessage {
   [field: string]: unknown;
 }
 
-export interface PendingRequest {
+interface PendingRequest {
   id: string;
   /** Never rejects. */
   result: Promise<Result>;

@@ -1,6 +1,6 @@
 import { HEARTBEAT_TIMEOUT_MS, PING_INTERVAL_MS } from '../../constants/link';
 
-export interface Heartbeat {
+interface Heartbeat {
   recordMessage(): void;
   stop(): void;
 }

@@ -16,7 +16,7 @@ export interface TransportCiphers {
   receiveCipher: CipherState;
 }
 
-export interface NoiseHandshake {
+interface NoiseHandshake {
   request: Uint8Array;
   /** Throws unless `response` comes from the holder of the pair token. */
   readResponse(response: Uint8Array): TransportCiphers;

@@ -18,13 +18,13 @@ export interface Spake2Parameters {
   computerId: string;
 }
 
-export interface Spake2Keys {
+interface Spake2Keys {
   deckConfirmation: Uint8Array;
   computerConfirmation: Uint8Array;
   pairToken: Uint8Array;
 }
 
-export interface Spake2Exchange {
+interface Spake2Exchange {
   share: Uint8Array;
   /** Throws if `computerShare` is not a valid point. */
   deriveKeys(computerShare: Uint8Array): Spake2Keys;

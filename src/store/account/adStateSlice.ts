@@ -18,12 +18,12 @@ export const adStateSlice = createSlice({
   reducers: {
     recordFullscreenImpression: (
       adState,
-      { payload: now }: PayloadAction<number>,
-    ) => addFullscreenImpression(adState, now),
+      { payload: nowMs }: PayloadAction<number>,
+    ) => addFullscreenImpression(adState, nowMs),
   },
   extraReducers: builder =>
-    builder.addCase(recordClockReading, (adState, { payload: now }) =>
-      alignAdStateToClock(adState, now),
+    builder.addCase(recordClockReading, (adState, { payload: nowMs }) =>
+      alignAdStateToClock(adState, nowMs),
     ),
 });
 

@@ -28,14 +28,14 @@ export const entitlementSlice = createSlice({
   initialState,
   reducers: {
     /** Starts and ends the trial, and expires a pending purchase. The payload is epoch milliseconds. */
-    recordClockReading(entitlement, { payload: now }: PayloadAction<number>) {
-      entitlement.trialStart ??= new Date(now).toISOString();
+    recordClockReading(entitlement, { payload: nowMs }: PayloadAction<number>) {
+      entitlement.trialStart ??= new Date(nowMs).toISOString();
       entitlement.hasTrialEnded =
-        calculateTrialDaysLeft(entitlement, now) === 0;
+        calculateTrialDaysLeft(entitlement, nowMs) === 0;
       const { purchasePendingSince } = entitlement;
       if (
         purchasePendingSince !== null &&
-        now - Date.parse(purchasePendingSince) >= PENDING_PURCHASE_TIMEOUT_MS
+        nowMs - Date.parse(purchasePendingSince) >= PENDING_PURCHASE_TIMEOUT_MS
       ) {
         entitlement.purchasePendingSince = null;
       }

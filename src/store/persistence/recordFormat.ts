@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** At up to 3 bytes a UTF-16 unit, this stays below the 2 MB that Android can read back. */
-export const MAX_RECORD_LENGTH = 500_000;
+const MAX_RECORD_LENGTH = 500_000;
 
 /** Throws unless the record could be loaded again, so that a bad value never replaces a good one. */
 export function encodeRecord(schema: v.GenericSchema, data: unknown): string {

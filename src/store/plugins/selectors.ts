@@ -6,7 +6,7 @@ import { findPluginAction } from '../../utils/plugin';
 import { selectActiveComputer } from '../computers/selectors';
 import type { RootState } from '../types';
 
-export interface PluginControl {
+interface PluginControl {
   pluginName: string;
   /** The layout editor adds the id, position and size. */
   control: Omit<Control, 'id' | 'row' | 'col' | 'w' | 'h'>;

@@ -34,12 +34,12 @@ const ChoiceList = ({
   const context = useDescriptionContext();
   const [query, setQuery] = useState('');
 
-  const search = (text: string) =>
+  const searchText = (text: string) =>
     searchChoices(text, { choices, context, parseEntry });
 
   const handleQueryChange = (text: string) => {
     setQuery(text);
-    onChange(text.trim() === '' ? null : search(text).bestAction);
+    onChange(text.trim() === '' ? null : searchText(text).bestAction);
   };
 
   const listUnfiltered = (): Choice[] =>
@@ -51,7 +51,7 @@ const ChoiceList = ({
     <SearchList
       placeholder={placeholder}
       query={query}
-      items={query.trim() === '' ? listUnfiltered() : search(query).results}
+      items={query.trim() === '' ? listUnfiltered() : searchText(query).results}
       source={source}
       header={header}
       renderItem={choice => (
