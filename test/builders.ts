@@ -1,7 +1,24 @@
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../src/constants/limits';
+import type { Action } from '../src/types/action';
+import type { Computer } from '../src/types/computer';
 import type { Control, Layout } from '../src/types/layout';
 import type { Macro } from '../src/types/macro';
 import type { Settings } from '../src/types/settings';
 import type { Theme } from '../src/types/theme';
+
+const UUID_LENGTH = 36;
+
+export function buildComputer(overrides: Partial<Computer> = {}): Computer {
+  return {
+    id: 'computer-1',
+    pairingId: 'pairing-1',
+    name: 'Studio Mac',
+    host: '127.0.0.1',
+    port: 47810,
+    lastSeen: '2027-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
 
 export function buildControl(overrides: Partial<Control> = {}): Control {
   return {
@@ -30,6 +47,24 @@ export function buildLayout(overrides: Partial<Layout> = {}): Layout {
     updatedAt: '2027-01-01T00:00:00.000Z',
     ...overrides,
   };
+}
+
+/** Returns the largest grid, with the keys K0 to K95 row by row. It is about 16 kB of JSON. */
+export function buildFullLayout(overrides: Partial<Layout> = {}): Layout {
+  const [rows, cols] = [MAX_ROW_COUNT, MAX_COLUMN_COUNT];
+  const controls = Array.from({ length: rows * cols }, (_, index) =>
+    buildControl({
+      id: `key-${index}`.padEnd(UUID_LENGTH, '-'),
+      label: `K${index}`,
+      row: Math.floor(index / cols),
+      col: index % cols,
+    }),
+  );
+  return buildLayout({ rows, cols, controls, ...overrides });
+}
+
+export function buildMacroAction(macroId = 'macro-1'): Action {
+  return { kind: 'macro', payload: { macroId } };
 }
 
 export function buildMacro(overrides: Partial<Macro> = {}): Macro {

@@ -1,6 +1,6 @@
 import type { Action } from '../src/types/action';
 import type { Control, Layout } from '../src/types/layout';
-import { buildControl, buildLayout } from './builders';
+import { buildControl, buildLayout, buildMacroAction } from './builders';
 
 /** The app that is in front when the stand-in computer starts. */
 export const FRONT_BUNDLE_ID = 'com.apple.Stickies';
@@ -55,7 +55,7 @@ export const CONTROLS = {
   }),
   macroKey: buildNamedControl('Publish', {
     icon: 'send',
-    action: { kind: 'macro', payload: { macroId: 'macro-1' } },
+    action: buildMacroAction(),
   }),
   muteKey: buildNamedControl('Mute', {
     icon: 'mic',
@@ -138,7 +138,7 @@ export function buildShowcaseLayout(): Layout {
     }),
     buildNamedControl('Spare', { action: undefined }),
     buildNamedControl('Deploy', {
-      action: { kind: 'macro', payload: { macroId: 'deleted' } },
+      action: buildMacroAction('deleted'),
     }),
     buildNamedControl('Lights', {
       action: {

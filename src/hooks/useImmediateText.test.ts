@@ -11,7 +11,7 @@ function renderAndType(...texts: string[]) {
 }
 
 describe('useImmediateText', () => {
-  it('keeps the latest text when an earlier one arrives late', () => {
+  test('keeps the latest text when an earlier one arrives late', () => {
     const { result, rerender } = renderAndType('a', 'ab');
 
     rerender('a');
@@ -19,7 +19,7 @@ describe('useImmediateText', () => {
     expect(result.current[0]).toBe('ab');
   });
 
-  it('follows a value that Undo restores', () => {
+  test('follows a value that Undo restores', () => {
     const { result, rerender } = renderAndType('a', 'ab');
     rerender('ab');
 

@@ -1,24 +1,17 @@
-import { buildControl, buildLayout, buildSettings } from '../../test/builders';
+import {
+  buildFullLayout,
+  buildLayout,
+  buildSettings,
+} from '../../test/builders';
 import { createMemoryStorage } from '../../test/fakes/storage';
 import { openTestStore } from '../../test/testStore';
 import { deleteLayout, saveLayout } from './layouts/slice';
 import { updateSettings } from './settings/slice';
 
-const encode = (data, formatVersion = 1) =>
+const encodeData = (data, formatVersion = 1) =>
   JSON.stringify({ formatVersion, data });
 const openStoreOn = (records, overrides) =>
   openTestStore({ storage: { ...createMemoryStorage(records), ...overrides } });
-
-function buildFullLayout(id) {
-  const controls = Array.from({ length: 96 }, (_, index) =>
-    buildControl({
-      id: `${id}.${index}`,
-      row: Math.floor(index / 12),
-      col: index % 12,
-    }),
-  );
-  return buildLayout({ id, rows: 8, cols: 12, controls });
-}
 
 test('a saved layout is loaded after a restart', async () => {
   const records = new Map();
@@ -34,7 +27,7 @@ test('a saved layout is loaded after a restart', async () => {
 });
 
 test('a deleted layout stays deleted after a restart', async () => {
-  const records = new Map([['layouts/layout-1', encode(buildLayout())]]);
+  const records = new Map([['layouts/layout-1', encodeData(buildLayout())]]);
   const first = await openStoreOn(records);
   first.store.dispatch(deleteLayout('layout-1'));
   await first.flushChanges();
@@ -47,14 +40,14 @@ test('a deleted layout stays deleted after a restart', async () => {
 describe('with 3 MB of layouts and three invalid records', () => {
   const validRecords = Array.from({ length: 250 }, (_, index) => [
     `layouts/full-${index}`,
-    encode(buildFullLayout(`full-${index}`)),
+    encodeData(buildFullLayout({ id: `full-${index}` })),
   ]);
   const invalidRecords = [
-    ['layouts/newer', encode(buildLayout({ id: 'newer' }), 2)],
-    ['layouts/tall', encode(buildLayout({ id: 'tall', rows: 100 }))],
+    ['layouts/newer', encodeData(buildLayout({ id: 'newer' }), 2)],
+    ['layouts/tall', encodeData(buildLayout({ id: 'tall', rows: 100 }))],
     [
       'layouts/truncated',
-      encode(buildLayout({ id: 'truncated' })).slice(0, 80),
+      encodeData(buildLayout({ id: 'truncated' })).slice(0, 80),
     ],
   ];
   const createRecords = () => new Map([...validRecords, ...invalidRecords]);
@@ -117,7 +110,7 @@ test('defaults do not destroy unreadable settings', async () => {
 });
 
 test('a record that the device fails to read once is not replaced by defaults', async () => {
-  const stored = encode(buildSettings({ themeId: 'paper' }));
+  const stored = encodeData(buildSettings({ themeId: 'paper' }));
   const records = new Map([['settings', stored]]);
   const getItem = jest
     .fn(async key => records.get(key))
@@ -147,13 +140,13 @@ test('a failed save is reported until a retry succeeds', async () => {
 });
 
 test('an invalid value does not replace the stored one', async () => {
-  const records = new Map([['layouts/layout-1', encode(buildLayout())]]);
+  const records = new Map([['layouts/layout-1', encodeData(buildLayout())]]);
   const { store, flushChanges } = await openStoreOn(records);
 
   store.dispatch(saveLayout(buildLayout({ rows: 100 })));
   await flushChanges();
 
-  expect(records.get('layouts/layout-1')).toBe(encode(buildLayout()));
+  expect(records.get('layouts/layout-1')).toBe(encodeData(buildLayout()));
 });
 
 test.each([0, 1, 2])(
@@ -161,7 +154,7 @@ test.each([0, 1, 2])(
   async writeCount => {
     const ids = ['a', 'b', 'c'];
     const records = new Map(
-      ids.map(id => [`layouts/${id}`, encode(buildLayout({ id }))]),
+      ids.map(id => [`layouts/${id}`, encodeData(buildLayout({ id }))]),
     );
     const snapshots = [];
     const setItem = async (key, value) => {

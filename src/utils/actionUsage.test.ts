@@ -1,3 +1,4 @@
+import { buildMacroAction } from '../../test/builders';
 import { buildPlugin } from '../../test/pluginBuilder';
 import type { Action } from '../types/action';
 import {
@@ -52,18 +53,18 @@ describe.each<[Action, ActionInput, string]>([
     'deltas',
     'knob slider',
   ],
-  [{ kind: 'macro', payload: { macroId: 'macro-1' } }, 'press', 'key voice'],
+  [buildMacroAction(), 'press', 'key voice'],
   [
     { kind: 'plugin', payload: { pluginId: 'lamp', actionId: 'brightness' } },
     'values',
     'knob slider',
   ],
 ])('%j', (action, expectedInput, expectedUsages) => {
-  it(`takes ${expectedInput}`, () => {
+  test(`takes ${expectedInput}`, () => {
     expect(getActionInput(action, PLUGINS)).toBe(expectedInput);
   });
 
-  it(`suits ${expectedUsages}`, () => {
+  test(`suits ${expectedUsages}`, () => {
     expect(
       USAGES.filter(usage => isActionSuitable(action, usage, PLUGINS)),
     ).toEqual(expectedUsages.split(' '));

@@ -1,19 +1,10 @@
 import fc from 'fast-check';
-import { buildTheme } from '../../test/builders';
+import { themeArbitrary } from '../../test/themeArbitraries';
 import { MIN_GRAPHIC_CONTRAST, MIN_TEXT_CONTRAST } from '../constants/palette';
-import { MATERIALS } from '../types/theme';
-import { calculateContrast, formatChannels } from './color';
+import { calculateContrast } from './color';
 import { deriveDeckTokens } from './deckTokens';
 
-const color = fc
-  .array(fc.nat(255), { minLength: 3, maxLength: 3 })
-  .map(formatChannels);
-const tokensArbitrary = fc
-  .record({
-    colors: fc.record({ bg: color, key: color, keyText: color, accent: color }),
-    material: fc.constantFrom(...MATERIALS),
-  })
-  .map(overrides => deriveDeckTokens(buildTheme(overrides)));
+const tokensArbitrary = themeArbitrary.map(deriveDeckTokens);
 
 test('labels and hints are readable on every face of any theme', () => {
   fc.assert(

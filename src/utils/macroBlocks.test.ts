@@ -15,7 +15,7 @@ function listDepths(steps: Step[]) {
 }
 
 describe('analyzeNesting', () => {
-  it('indents the steps of a block but not its if, else and end', () => {
+  test('indents the steps of a block but not its if, else and end', () => {
     const steps = [
       IF_STEP,
       IF_STEP,
@@ -29,11 +29,11 @@ describe('analyzeNesting', () => {
     expect(listDepths(steps)).toEqual([0, 1, 2, 1, 0, 1, 0]);
   });
 
-  it('indents every step after an unclosed if', () => {
+  test('indents every step after an unclosed if', () => {
     expect(listDepths([IF_STEP, KEY_STEP, KEY_STEP])).toEqual([0, 1, 1]);
   });
 
-  it('keeps depth 0 after an unmatched else or end', () => {
+  test('keeps depth 0 after an unmatched else or end', () => {
     expect(listDepths([ELSE_STEP, END_STEP, KEY_STEP])).toEqual([0, 0, 0]);
   });
 });
@@ -41,15 +41,15 @@ describe('analyzeNesting', () => {
 describe('getStepGroup', () => {
   const steps = buildExportSteps(500);
 
-  it('returns the whole block of an if', () => {
+  test('returns the whole block of an if', () => {
     expect(getStepGroup(steps, 1)).toEqual(steps.slice(1));
   });
 
-  it('returns an else alone', () => {
+  test('returns an else alone', () => {
     expect(getStepGroup(steps, 5)).toEqual([ELSE_STEP]);
   });
 
-  it('returns an unclosed if alone', () => {
+  test('returns an unclosed if alone', () => {
     expect(getStepGroup([IF_STEP, KEY_STEP], 0)).toEqual([IF_STEP]);
   });
 });

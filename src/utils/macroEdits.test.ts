@@ -16,7 +16,7 @@ const [FIRST, INNER, LAST] = ['first', 'inner', 'last'].map(buildTextStep);
 const STEPS = assignStepIds([FIRST, IF_STEP, INNER, END_STEP, LAST]);
 
 describe('moveStep', () => {
-  it.each([
+  test.each([
     ['a step into a block', 0, 1, [IF_STEP, FIRST, INNER, END_STEP, LAST]],
     ['an if up with its block', 1, 0, [IF_STEP, INNER, END_STEP, FIRST, LAST]],
     [
@@ -32,14 +32,14 @@ describe('moveStep', () => {
     );
   });
 
-  it.each([-1, 1, 2, 3, 5])(
+  test.each([-1, 1, 2, 3, 5])(
     'returns the same array when a block cannot move to index %d',
     toIndex => {
       expect(moveStep(STEPS, 1, toIndex)).toBe(STEPS);
     },
   );
 
-  it('never loses or repeats a step', () => {
+  test('never loses or repeats a step', () => {
     fc.assert(
       fc.property(
         unorderedStepsArbitrary.map(assignStepIds),
@@ -60,7 +60,7 @@ describe('moveStep', () => {
     );
   });
 
-  it('keeps a macro balanced wherever an if is moved', () => {
+  test('keeps a macro balanced wherever an if is moved', () => {
     fc.assert(
       fc.property(
         balancedStepsArbitrary.map(assignStepIds),
@@ -82,7 +82,7 @@ describe('moveStep', () => {
 });
 
 describe('getAdjacentIndex', () => {
-  it('skips the block of an if that moves down', () => {
+  test('skips the block of an if that moves down', () => {
     expect(getAdjacentIndex(STEPS, 1, 'down')).toBe(4);
   });
 });

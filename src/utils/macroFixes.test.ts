@@ -30,7 +30,7 @@ function hasContent(step: Step) {
 }
 
 describe('fixMacroProblem', () => {
-  it('closes an if after the last step', () => {
+  test('closes an if after the last step', () => {
     expect(applyAllFixes([IF_STEP, KEY_STEP])).toEqual([
       IF_STEP,
       KEY_STEP,
@@ -38,11 +38,11 @@ describe('fixMacroProblem', () => {
     ]);
   });
 
-  it('removes an end that has no if', () => {
+  test('removes an end that has no if', () => {
     expect(applyAllFixes([KEY_STEP, END_STEP])).toEqual([KEY_STEP]);
   });
 
-  it('splits a long text into consecutive steps', () => {
+  test('splits a long text into consecutive steps', () => {
     expect(applyAllFixes([buildTextStep('a'.repeat(1001)), KEY_STEP])).toEqual([
       buildTextStep('a'.repeat(1000)),
       buildTextStep('a'),
@@ -50,13 +50,13 @@ describe('fixMacroProblem', () => {
     ]);
   });
 
-  it('clamps a pause to the nearest limit', () => {
+  test('clamps a pause to the nearest limit', () => {
     expect(applyAllFixes([-5, 90_000].map(buildPauseStep))).toEqual(
       [0, 60_000].map(buildPauseStep),
     );
   });
 
-  it('balances any macro', () => {
+  test('balances any macro', () => {
     fc.assert(
       fc.property(unorderedStepsArbitrary, steps => {
         const problems = listMacroProblems(applyAllFixes([KEY_STEP, ...steps]));
@@ -66,7 +66,7 @@ describe('fixMacroProblem', () => {
     );
   });
 
-  it('keeps every step that has content', () => {
+  test('keeps every step that has content', () => {
     fc.assert(
       fc.property(unorderedStepsArbitrary, steps => {
         expect(applyAllFixes(steps).filter(hasContent)).toEqual(

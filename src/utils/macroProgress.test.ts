@@ -18,7 +18,7 @@ const NESTING = analyzeNesting([
 ]);
 
 describe('listStepStatuses', () => {
-  it.each([
+  test.each([
     [
       'no branch before the condition is decided',
       [0],
@@ -43,7 +43,7 @@ describe('listStepStatuses', () => {
     expect(statuses.join(' ')).toBe(expectedStatuses);
   });
 
-  it('skips the nested blocks of a false condition without an else', () => {
+  test('skips the nested blocks of a false condition without an else', () => {
     const nesting = analyzeNesting([IF_STEP, IF_STEP, END_STEP, END_STEP]);
 
     const statuses = listStepStatuses(nesting, {
@@ -54,7 +54,7 @@ describe('listStepStatuses', () => {
     expect(statuses).toEqual(['done', 'skipped', 'skipped', 'running']);
   });
 
-  it.each<[string, Result]>([
+  test.each<[string, Result]>([
     ['done', { ok: true, data: undefined }],
     ['failed', { ok: false, error: 'locked', detail: '' }],
     ['stopped', { ok: false, error: 'cancelled', detail: '' }],

@@ -10,7 +10,7 @@ import { MacroSchema } from '../types/macro';
 import { removeUntypableCharacters, splitStepText } from './macroText';
 
 describe('MAX_TEXT_STEP_LENGTH', () => {
-  it.each(['"', '\n', '語'])(
+  test.each(['"', '\n', '語'])(
     'keeps the largest macro of %j within one record and one message',
     character => {
       const step = buildTextStep(character.repeat(MAX_TEXT_STEP_LENGTH));
@@ -24,11 +24,11 @@ describe('MAX_TEXT_STEP_LENGTH', () => {
 });
 
 describe('removeUntypableCharacters', () => {
-  it('removes control characters and unpaired surrogates', () => {
+  test('removes control characters and unpaired surrogates', () => {
     expect(removeUntypableCharacters('a\u0000b\u001bc\ud83c')).toBe('abc');
   });
 
-  it('keeps tabs, line breaks, emoji and joiners', () => {
+  test('keeps tabs, line breaks, emoji and joiners', () => {
     const text = 'é\t語\r\n👩‍💻\n';
 
     expect(removeUntypableCharacters(text)).toBe(text);
@@ -36,13 +36,13 @@ describe('removeUntypableCharacters', () => {
 });
 
 describe('splitStepText', () => {
-  it.each(['🎬', '\r\n'])('does not split %j at the limit', unit => {
+  test.each(['🎬', '\r\n'])('does not split %j at the limit', unit => {
     const prefix = 'a'.repeat(MAX_TEXT_STEP_LENGTH - 1);
 
     expect(splitStepText(prefix + unit)).toEqual([prefix, unit]);
   });
 
-  it('returns parts within the limit that join to the text', () => {
+  test('returns parts within the limit that join to the text', () => {
     fc.assert(
       fc.property(
         fc.string({ unit: 'binary' }),

@@ -3,7 +3,7 @@ import type { Action } from '../types/action';
 import { findMacroUsage } from './macroUsage';
 
 describe('findMacroUsage', () => {
-  it('returns only the layouts and voice commands that run the macro', () => {
+  test('returns only the layouts and voice commands that run the macro', () => {
     const actions = ['macro-1', 'macro-2'].map(
       (macroId): Action => ({ kind: 'macro', payload: { macroId } }),
     );

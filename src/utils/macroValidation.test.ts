@@ -6,7 +6,7 @@ import type { Step } from '../types/macro';
 import { listMacroProblems } from './macroValidation';
 
 describe('listMacroProblems', () => {
-  it.each(sharedTable)(
+  test.each(sharedTable)(
     'agrees with the companion on $name',
     ({ steps, stepRepeatCount = 1, textRepeatCount = 1, expectedProblems }) => {
       const expandedSteps = (steps as Step[]).map(step =>
@@ -23,7 +23,7 @@ describe('listMacroProblems', () => {
     },
   );
 
-  it('accepts any balanced macro', () => {
+  test('accepts any balanced macro', () => {
     fc.assert(
       fc.property(balancedStepsArbitrary, steps => {
         expect(listMacroProblems(steps)).toEqual([]);
@@ -31,7 +31,7 @@ describe('listMacroProblems', () => {
     );
   });
 
-  it('rejects a balanced macro with one more if or end at any index', () => {
+  test('rejects a balanced macro with one more if or end at any index', () => {
     fc.assert(
       fc.property(
         balancedStepsArbitrary,

@@ -11,7 +11,7 @@ const MENU_BAR = [
 ];
 
 describe('parseMenuPath', () => {
-  it.each([
+  test.each([
     'File > Export...',
     ' File>Export... ',
     'File -> Export...',
@@ -20,13 +20,13 @@ describe('parseMenuPath', () => {
     expect(parseMenuPath(typed)).toEqual(['File', 'Export...']);
   });
 
-  it.each(['', 'File', 'File >', 'File > > Export'])('refuses %j', typed => {
+  test.each(['', 'File', 'File >', 'File > > Export'])('refuses %j', typed => {
     expect(parseMenuPath(typed)).toBeNull();
   });
 });
 
 describe('menu tree', () => {
-  it('lists the entries of one submenu with their paths', () => {
+  test('lists the entries of one submenu with their paths', () => {
     expect(listMenuEntries(MENU_BAR, ['File']).map(({ path }) => path)).toEqual(
       [
         ['File', 'Save'],
@@ -35,7 +35,7 @@ describe('menu tree', () => {
     );
   });
 
-  it('lists commands at every depth, without submenus', () => {
+  test('lists commands at every depth, without submenus', () => {
     expect(listLeafEntries(MENU_BAR).map(({ path }) => path)).toEqual([
       ['File', 'Save'],
       ['File', 'Export', 'PDF…'],

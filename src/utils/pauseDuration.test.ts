@@ -3,7 +3,7 @@ import { MAX_PAUSE_MS } from '../constants/limits';
 import { parsePauseDuration } from './pauseDuration';
 
 describe('parsePauseDuration', () => {
-  it.each([
+  test.each([
     '1500',
     ' 1 500 ',
     '1,500',
@@ -16,14 +16,14 @@ describe('parsePauseDuration', () => {
     expect(parsePauseDuration(text)).toBe(1500);
   });
 
-  it.each(['', 's', 'ms', '1.5', '1,5 ms', '1e3', 'two', '5 min'])(
+  test.each(['', 's', 'ms', '1.5', '1,5 ms', '1e3', 'two', '5 min'])(
     'rejects %j',
     text => {
       expect(parsePauseDuration(text)).toBeNull();
     },
   );
 
-  it('reads any duration as each language formats it', () => {
+  test('reads any duration as each language formats it', () => {
     fc.assert(
       fc.property(
         fc.nat(MAX_PAUSE_MS),

@@ -25,13 +25,13 @@ const strokeArbitrary = fc
   .filter(({ modifiers, key }) => modifiers.length > 0 || key !== '');
 
 describe('parseShortcut', () => {
-  it('ignores case, outer spaces and the order of modifiers', () => {
+  test('ignores case, outer spaces and the order of modifiers', () => {
     expect(parseShortcut(' Cmd+Shift+Z ')).toEqual([
       { modifiers: ['shift', 'cmd'], key: 'z' },
     ]);
   });
 
-  it.each([
+  test.each([
     '',
     'cmd+',
     'a+cmd',
@@ -45,7 +45,7 @@ describe('parseShortcut', () => {
     expect(parseShortcut(shortcut)).toBeNull();
   });
 
-  it('reads back every serialized shortcut', () => {
+  test('reads back every serialized shortcut', () => {
     fc.assert(
       fc.property(
         fc.array(strokeArbitrary, { minLength: 1, maxLength: 4 }),
@@ -58,7 +58,7 @@ describe('parseShortcut', () => {
 });
 
 describe('formatShortcut', () => {
-  it.each([
+  test.each([
     ['cmd+shift+z', '⇧⌘Z'],
     ['cmd++', '⌘+'],
     ['ctrl+alt', '⌃⌥'],
@@ -72,7 +72,7 @@ describe('formatShortcut', () => {
 });
 
 describe('toggleStrokeKey', () => {
-  it('restores the stroke when a modifier is toggled twice', () => {
+  test('restores the stroke when a modifier is toggled twice', () => {
     fc.assert(
       fc.property(
         strokeArbitrary,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { getUrlHost, parseWebAddress } from './webAddress';
 
 describe('parseWebAddress', () => {
-  it.each([
+  test.each([
     [' Example.com/Docs ', 'https://example.com/Docs'],
     ['HTTP://example.com', 'http://example.com'],
     ['localhost:3000', 'http://localhost:3000'],
@@ -13,7 +13,7 @@ describe('parseWebAddress', () => {
     expect(parseWebAddress(typed)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     '',
     'example',
     'two words.com',
@@ -26,7 +26,7 @@ describe('parseWebAddress', () => {
     expect(parseWebAddress(typed)).toBeNull();
   });
 
-  it('leaves a complete URL unchanged', () => {
+  test('leaves a complete URL unchanged', () => {
     fc.assert(
       fc.property(
         fc.webUrl({ withQueryParameters: true, withFragments: true }),

@@ -45,6 +45,7 @@ test('a double tap resets a knob that has a reset value', async ({ deck }) => {
   const [knob] = await deck.showControls([
     { ...CONTROLS.boundedKnob, resetValue: 25 },
   ]);
+  await deck.freezeClock();
   await knob.dblclick();
 
   await expect.poll(() => deck.getLastValue('level')).toBe(25);
@@ -167,6 +168,7 @@ test('one finger on a trackpad moves the pointer', async ({
 
 test('a tap on a trackpad clicks', async ({ deck, computer }) => {
   const [pad] = await deck.showControls([CONTROLS.trackpad]);
+  await deck.freezeClock();
   await pad.tap();
 
   await expect.poll(() => computer.listEvents('buttonUp')).toEqual(['left']);
@@ -203,9 +205,14 @@ test('a two-finger tap on a trackpad is a right click', async ({
 }) => {
   const [pad] = await deck.showControls([CONTROLS.trackpad]);
   const { x, y } = await getCenter(pad);
-  await Promise.all(
-    [-30, 30].map(offset => touchscreen.press({ x: x + offset, y })),
-  ).then(fingers => Promise.all(fingers.map(finger => finger.lift())));
+  await deck.freezeClock();
+  const fingers = [
+    await touchscreen.press({ x: x - 30, y }),
+    await touchscreen.press({ x: x + 30, y }),
+  ];
+  for (const finger of fingers) {
+    await finger.lift();
+  }
 
   await expect.poll(() => computer.listEvents('buttonUp')).toEqual(['right']);
 });

@@ -209,11 +209,19 @@ test('a scene key is highlighted only after the computer confirms it', async ({
 test('a key does not stay lit after a quick double tap', async ({
   deck,
   page,
+  computer,
 }) => {
   const [key] = await deck.showControls([CONTROLS.pressKey]);
   const glow = key.getByTestId('key-glow');
   await key.dblclick();
-  await page.waitForTimeout(100);
+  await expect.poll(() => computer.listEvents('shortcut')).toHaveLength(2);
+  // The glow is drawn in the frame after the press, and is also 0 before that.
+  await page.evaluate(
+    () =>
+      new Promise(resolve =>
+        requestAnimationFrame(() => requestAnimationFrame(resolve)),
+      ),
+  );
 
   await expect(glow).toHaveCSS('opacity', '0');
 });

@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
-import { buildControl, buildLayout, buildMacro } from '../builders';
+import {
+  buildControl,
+  buildLayout,
+  buildMacro,
+  buildMacroAction,
+} from '../builders';
 import { AccountPage } from '../harness/AccountPage';
 import { APPS } from '../harness/StandInComputer';
 import { expect, test } from '../harness/widgetFixtures';
@@ -21,7 +26,7 @@ const layout = buildLayout({
   controls: [
     buildControl({
       label: 'Private key',
-      action: { kind: 'macro', payload: { macroId: macro.id } },
+      action: buildMacroAction(macro.id),
     }),
   ],
 });

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../src/constants/time';
 import { WIDGET_KINDS } from '../../src/types/widget';
 import { getCenter } from '../harness/touch';
 import { expect, test } from '../harness/widgetFixtures';
@@ -112,7 +113,7 @@ test('offline after a restart, widgets show their last values and their age', as
   }
 
   await Promise.all([computer.setConnectivity('offline'), server.stop()]);
-  await page.clock.setSystemTime(Date.now() + 2 * 3_600_000);
+  await page.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
   await page.reload();
   await widgets.openSettings();
   await widgets.openPreview();
@@ -136,7 +137,7 @@ test('calendar widgets explain a missing permission and an unsupported computer'
     'Allow calendar access on the computer',
   );
 
-  await widgets.wake();
+  await widgets.wakeDeck();
   await computer.applyControl('calendar', { isUnsupported: true });
   await widgets.openPreview();
 
@@ -229,7 +230,7 @@ for (const [timezoneId, cityName] of [
       );
       widgetSettings.configs.prayer.settings = settings;
       const solarMorningMs =
-        Date.parse(date) + (8 - location.longitude / 15) * 3_600_000;
+        Date.parse(date) + (8 - location.longitude / 15) * HOUR_MS;
       await page.clock.setSystemTime(Math.round(solarMorningMs));
 
       await app.launchPaired({ records: { widgetSettings } });

@@ -1,4 +1,4 @@
-import { buildMacro } from '../builders';
+import { buildMacro, buildMacroAction } from '../builders';
 import { buildEditorLayout, expect, test } from './fixtures';
 import type { Program } from './LinuxDesktop';
 
@@ -80,9 +80,7 @@ test('a macro types its text into the focused window', async ({
   });
   await pairWithDesktop({
     macros: [macro],
-    layouts: [
-      buildEditorLayout({ kind: 'macro', payload: { macroId: macro.id } }),
-    ],
+    layouts: [buildEditorLayout(buildMacroAction(macro.id))],
   });
   await app.getButton('Run').tap();
 

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../src/i18n';
-import { openFromToolbar } from './deck';
+import { openFromSettings } from './deck';
 import type { DevServer } from './DevServer';
 import type { LaunchOptions, PreviewApp } from './PreviewApp';
 
@@ -29,8 +29,7 @@ export class AccountPage {
   }
 
   async openFromDeck() {
-    await openFromToolbar(this.page, this.t('deck.toolbar.settings'));
-    await this.pressRow(this.t('settings.links.account'));
+    await openFromSettings(this.page, this.t, 'account');
   }
 
   async pressRow(title: string) {

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { i18n } from '../../src/i18n';
 import type { Step } from '../../src/types/macro';
 import { buildMacro } from '../builders';
-import { openFromToolbar } from './deck';
+import { openFromSettings } from './deck';
 import type { LaunchOptions, PreviewApp } from './PreviewApp';
 import { getCenter, Touchscreen } from './touch';
 
@@ -24,11 +24,7 @@ export class MacroScreens {
 
   /** Goes from the deck to the list. */
   async openList() {
-    await openFromToolbar(this.app.page, this.t('deck.toolbar.settings'));
-    await this.app.page
-      .getByRole('button', { name: this.t('settings.links.macros') })
-      .first()
-      .click();
+    await openFromSettings(this.app.page, this.t, 'macros');
   }
 
   async openMacro(name: string) {

@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../src/i18n';
 import { buildControl } from '../builders';
-import { openFromToolbar } from './deck';
+import { openFromSettings } from './deck';
 import type { PreviewApp } from './PreviewApp';
 import type { StandInComputer } from './StandInComputer';
 
@@ -40,8 +40,7 @@ export class PluginScreens {
   ) {}
 
   async openList() {
-    await openFromToolbar(this.app.page, this.t('deck.toolbar.settings'));
-    await this.app.getButton(this.t('settings.links.plugins')).click();
+    await openFromSettings(this.app.page, this.t, 'plugins');
   }
 
   async openSources(tab: 'examples' | 'file' | 'link') {

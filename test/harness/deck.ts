@@ -1,4 +1,8 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type settingsStrings from '../../src/i18n/en/settings.json';
+
+type SettingsLink = keyof typeof settingsStrings.links;
 
 /** Presses a button of the deck's toolbar, through its menu where the toolbar is collapsed. */
 export async function openFromToolbar(page: Page, label: string) {
@@ -13,4 +17,16 @@ export async function openFromToolbar(page: Page, label: string) {
   } else {
     await toolbar.locator(button).click();
   }
+}
+
+/** Goes from the deck, through Settings, to the screen of `link`. */
+export async function openFromSettings(
+  page: Page,
+  t: TFunction,
+  link: SettingsLink,
+) {
+  await openFromToolbar(page, t('deck.toolbar.settings'));
+  await page
+    .getByRole('button', { name: t(`settings.links.${link}`), exact: true })
+    .click();
 }

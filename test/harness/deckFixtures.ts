@@ -63,6 +63,11 @@ class Deck {
     return finger;
   }
 
+  /** Stops `Date.now` and leaves timers running, so that a slow machine cannot stretch a tap past its time limit. */
+  freezeClock() {
+    return this.app.page.clock.setFixedTime(Date.now());
+  }
+
   listHaptics() {
     return this.app.page.evaluate(() => window.fakeDevice.hapticEffects);
   }

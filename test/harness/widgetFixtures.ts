@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { i18n } from '../../src/i18n';
 import type { VoiceCommand } from '../../src/types/voiceCommand';
 import type { WidgetKind } from '../../src/types/widget';
-import { openFromToolbar } from './deck';
+import { openFromSettings } from './deck';
 import { test as base } from './DevServer';
 import { expect } from './fixtures';
 import type { PreviewApp } from './PreviewApp';
@@ -15,8 +15,7 @@ class WidgetScreens {
   ) {}
 
   async openSettings() {
-    await openFromToolbar(this.app.page, this.t('deck.toolbar.settings'));
-    await this.app.getButton(this.t('settings.links.widgets')).click();
+    await openFromSettings(this.app.page, this.t, 'widgets');
   }
 
   async openPreview() {
@@ -24,7 +23,7 @@ class WidgetScreens {
     await expect(this.getWakeButton()).toBeVisible();
   }
 
-  async wake() {
+  async wakeDeck() {
     await this.getWakeButton().tap();
     await expect(this.getWakeButton()).toBeHidden();
   }
@@ -75,8 +74,7 @@ class VoiceScreens {
   }
 
   async openCommands() {
-    await openFromToolbar(this.app.page, this.t('deck.toolbar.settings'));
-    await this.app.getButton(this.t('settings.links.voiceCommands')).click();
+    await openFromSettings(this.app.page, this.t, 'voiceCommands');
   }
 
   async startNewPhrase(

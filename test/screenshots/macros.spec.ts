@@ -1,5 +1,9 @@
-import type { Action } from '../../src/types/action';
-import { buildControl, buildLayout, buildMacro } from '../builders';
+import {
+  buildControl,
+  buildLayout,
+  buildMacro,
+  buildMacroAction,
+} from '../builders';
 import { expect, test } from '../harness/fixtures';
 import { MacroScreens } from '../harness/MacroScreens';
 import { APPS } from '../harness/StandInComputer';
@@ -11,7 +15,7 @@ import {
   buildTextStep,
 } from '../macroSteps';
 
-const MACRO_ACTION: Action = { kind: 'macro', payload: { macroId: 'macro-1' } };
+const MACRO_ACTION = buildMacroAction();
 const MACROS = [
   buildMacro({ name: 'Export for web', steps: buildExportSteps(500) }),
   buildMacro({

@@ -30,14 +30,14 @@ describeVariants(({ t, captureScreen }) => {
     await page.waitForTimeout(STATS_HISTORY_DURATION_MS);
     await captureScreen(page, 'screensaver');
 
-    await widgets.wake();
+    await widgets.wakeDeck();
     await computer.setConnectivity('offline');
     await page.route('**/weather?*', route => route.abort());
     await widgets.openPreview();
     await expect(widgets.getWidget('stats')).toContainText(
       t('common.elapsed.now'),
     );
-    await widgets.wake();
+    await widgets.wakeDeck();
     await page.clock.setSystemTime(Date.now() + 21 * 60_000);
     await widgets.openPreview();
     await captureScreen(page, 'screensaver-offline');
@@ -95,7 +95,7 @@ describeVariants(({ t, captureScreen }) => {
       ['screensaver-default', ['weather', 'prayer', 'rates']],
       ['screensaver-two', ['events', 'stats', 'reminders', 'prayer']],
     ] as const) {
-      await widgets.wake();
+      await widgets.wakeDeck();
       for (const kind of kinds) {
         await widgets.toggleWidget(kind);
       }

@@ -41,50 +41,50 @@ function collectKeyNames(pages: KeyPosition[][][]): Set<string> {
   );
 }
 
-it('keeps modifiers latched while the key is replaced', async () => {
+test('keeps modifiers latched while the key is replaced', async () => {
   await renderInApp(<RecorderWithState />);
   pressButtons('Command', 'A', 'Shift', 'Z');
   expect(getShortcut()).toBe('shift+cmd+z');
 });
 
-it('records modifiers alone', async () => {
+test('records modifiers alone', async () => {
   await renderInApp(<RecorderWithState initialShortcut="alt+a" />);
   pressButtons('A');
   expect(getShortcut()).toBe('alt');
 });
 
-it('records a two-stroke chord', async () => {
+test('records a two-stroke chord', async () => {
   await renderInApp(<RecorderWithState initialShortcut="cmd+k" />);
   pressButtons('Add a second keystroke', 'Command', 'S');
   expect(getShortcut()).toBe('cmd+k cmd+s');
 });
 
-it('drops a second stroke whose last key is deselected', async () => {
+test('drops a second stroke whose last key is deselected', async () => {
   await renderInApp(<RecorderWithState initialShortcut="cmd+k s" />);
   pressButtons(/Keystroke 2/, 'S');
   expect(getShortcut()).toBe('cmd+k');
 });
 
-it('records a media key', async () => {
+test('records a media key', async () => {
   await renderInApp(<RecorderWithState />);
   selectTab('Fn');
   pressButtons('Play or pause');
   expect(getShortcut()).toBe('playpause');
 });
 
-it('records a typed character that the keyboard lacks', async () => {
+test('records a typed character that the keyboard lacks', async () => {
   await renderInApp(<RecorderWithState initialShortcut="cmd+a" />);
   selectTab('Other');
   fireEvent.changeText(screen.getByLabelText('Any other character'), 'aÖ');
   expect(getShortcut()).toBe('cmd+ö');
 });
 
-it('offers only keys that the grammar accepts', () => {
+test('offers only keys that the grammar accepts', () => {
   const names = [...collectKeyNames(Object.values(COMPACT_PAGES))];
   expect(names.filter(name => parseShortcut(name) === null)).toEqual([]);
 });
 
-it('offers the same keys on a phone and on a tablet', () => {
+test('offers the same keys on a phone and on a tablet', () => {
   expect(
     collectKeyNames([
       FULL_KEYBOARD,

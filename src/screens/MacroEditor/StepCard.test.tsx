@@ -17,7 +17,7 @@ const ROW_STATE: RowState = {
 };
 
 describe('StepCard', () => {
-  it.each([
+  test.each([
     ['up', 'Move up', ['b', 'a', 'c']],
     ['down', 'Move down', ['a', 'c', 'b']],
   ])(

@@ -7,7 +7,7 @@ const createCipher = () => new CipherState(new Uint8Array(32));
 const createLoopbackCodec = () =>
   new FrameCodec({ sendCipher: createCipher(), receiveCipher: createCipher() });
 
-function transmit(message) {
+function transmitMessage(message) {
   const codec = createLoopbackCodec();
   return codec
     .encodeMessage(message)
@@ -19,9 +19,9 @@ test.each([1, MAX_FRAGMENT_BYTES, MAX_FRAGMENT_BYTES + 1, MAX_MESSAGE_BYTES])(
   byteCount => {
     const message = Buffer.alloc(byteCount, '0123456');
 
-    expect(transmit(message).map(received => message.equals(received))).toEqual(
-      [true],
-    );
+    expect(
+      transmitMessage(message).map(received => message.equals(received)),
+    ).toEqual([true]);
   },
 );
 
@@ -32,7 +32,7 @@ test('a full frame has the maximum size of a Noise message', () => {
 });
 
 test('reassembly stops above the message limit', () => {
-  expect(() => transmit(new Uint8Array(MAX_MESSAGE_BYTES + 1))).toThrow(
+  expect(() => transmitMessage(new Uint8Array(MAX_MESSAGE_BYTES + 1))).toThrow(
     'exceeds',
   );
 });

@@ -7,37 +7,39 @@ import { Link } from './Link';
 
 function createLink() {
   const link = new Link();
-  const sent = [];
+  const sentMessages = [];
   return {
     link,
-    sent,
-    connect: () =>
-      link.attachTransport(bytes => sent.push(JSON.parse(bytesToUtf8(bytes)))),
-    receive: message =>
+    sentMessages,
+    connectLink: () =>
+      link.attachTransport(bytes =>
+        sentMessages.push(JSON.parse(bytesToUtf8(bytes))),
+      ),
+    receiveMessage: message =>
       link.receiveMessage(utf8ToBytes(JSON.stringify(message))),
   };
 }
 
 test('a request made while disconnected is never sent', async () => {
-  const { link, sent, connect } = createLink();
+  const { link, sentMessages, connectLink } = createLink();
 
   const result = link.request({ t: 'action' });
-  connect();
+  connectLink();
 
   expect(await result).toMatchObject({ ok: false, error: 'disconnected' });
-  expect(sent).toEqual([]);
+  expect(sentMessages).toEqual([]);
 });
 
 test('results that arrive out of order reach their own requests', async () => {
-  const { link, connect, receive } = createLink();
-  connect();
+  const { link, connectLink, receiveMessage } = createLink();
+  connectLink();
   const [first, second] = [
     link.startRequest({ t: 'action' }),
     link.startRequest({ t: 'action' }),
   ];
 
-  receive({ t: 'result', id: second.id, ok: false, error: 'locked' });
-  receive({ t: 'result', id: first.id, ok: true });
+  receiveMessage({ t: 'result', id: second.id, ok: false, error: 'locked' });
+  receiveMessage({ t: 'result', id: first.id, ok: true });
 
   expect(await Promise.all([first.result, second.result])).toMatchObject([
     { ok: true },
@@ -46,8 +48,8 @@ test('results that arrive out of order reach their own requests', async () => {
 });
 
 test('a disconnection fails pending requests', async () => {
-  const { link, connect } = createLink();
-  connect();
+  const { link, connectLink } = createLink();
+  connectLink();
   const result = link.request({ t: 'action' });
 
   link.detachTransport();
@@ -56,8 +58,8 @@ test('a disconnection fails pending requests', async () => {
 });
 
 test('a message above the size limit is refused before it is sent', async () => {
-  const { link, sent, connect } = createLink();
-  connect();
+  const { link, sentMessages, connectLink } = createLink();
+  connectLink();
 
   const result = await link.request({
     t: 'action',
@@ -65,39 +67,39 @@ test('a message above the size limit is refused before it is sent', async () => 
   });
 
   expect(result).toMatchObject({ error: 'tooLarge' });
-  expect(sent).toEqual([]);
+  expect(sentMessages).toEqual([]);
 });
 
 test('an unknown error code is reported as failed', async () => {
-  const { link, connect, receive } = createLink();
-  connect();
+  const { link, connectLink, receiveMessage } = createLink();
+  connectLink();
   const { id, result } = link.startRequest({ t: 'action' });
 
-  receive({ t: 'result', id, ok: false, error: 'fromALaterRelease' });
+  receiveMessage({ t: 'result', id, ok: false, error: 'fromALaterRelease' });
 
   expect(await result).toMatchObject({ error: 'failed' });
 });
 
 test('data of another shape is reported as invalid', async () => {
-  const { link, sent, connect, receive } = createLink();
-  connect();
+  const { link, sentMessages, connectLink, receiveMessage } = createLink();
+  connectLink();
   const result = link.requestData({ t: 'query' }, v.array(v.string()));
 
-  receive({ t: 'result', id: sent[0].id, ok: true, data: [1] });
+  receiveMessage({ t: 'result', id: sentMessages[0].id, ok: true, data: [1] });
 
   expect(await result).toMatchObject({ error: 'invalid' });
 });
 
 test('malformed messages reach no subscriber', () => {
-  const { link, receive } = createLink();
+  const { link, receiveMessage } = createLink();
   const listener = jest.fn();
   link.subscribe(StatsMessageSchema, listener);
 
   fc.assert(
     fc.property(fc.uint8Array(), fc.jsonValue(), (bytes, value) => {
       link.receiveMessage(bytes);
-      receive(value);
-      receive({ t: 'stats', cpu: value });
+      receiveMessage(value);
+      receiveMessage({ t: 'stats', cpu: value });
     }),
   );
 

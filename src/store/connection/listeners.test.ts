@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { AppState } from 'react-native';
 import { openTestStore } from '../../../test/testStore';
 import { RefusalError } from '../../services/link/errors';
@@ -45,7 +46,8 @@ async function openPairedStore() {
   await jest.advanceTimersByTimeAsync(0);
   return {
     ...app,
-    announce: computers => startScan.mock.lastCall[0].onComputers(computers),
+    announceComputers: computers =>
+      startScan.mock.lastCall[0].onComputers(computers),
   };
 }
 
@@ -111,9 +113,9 @@ test('stays connected when a hotspot is reported as cellular', async () => {
 
 test('follows its computer, by id, to a new address', async () => {
   acceptSessionsAt('moved.test');
-  const { store, announce } = await openPairedStore();
+  const { store, announceComputers } = await openPairedStore();
 
-  announce([
+  announceComputers([
     { id: 'computer-2', hosts: [ADDRESS.host], port: 47810 },
     { id: 'computer-1', hosts: ['moved.test'], port: 47810 },
   ]);
@@ -175,9 +177,9 @@ test('a computer whose pair token is missing can be paired again', async () => {
 test('the pair token is not in the store', async () => {
   const { store } = await openPairedStore();
 
-  expect(JSON.stringify(store.getState().computers)).not.toMatch(
-    /pairToken|abab/,
-  );
+  const stateJson = JSON.stringify(store.getState());
+  expect(stateJson).not.toContain('pairToken');
+  expect(stateJson).not.toContain(bytesToHex(CREDENTIALS.pairToken));
 });
 
 test('forgetting a computer deletes its pair token', async () => {

@@ -17,7 +17,7 @@ async function openStoreWithDraft() {
 }
 
 describe('the macro store', () => {
-  it('restores a draft that is over the limits after a restart', async () => {
+  test('restores a draft that is over the limits after a restart', async () => {
     const { services, flushChanges } = await openStoreWithDraft();
     await flushChanges();
 
@@ -27,7 +27,7 @@ describe('the macro store', () => {
     expect(store.getState().macros).toEqual({ [MACRO.id]: MACRO });
   });
 
-  it('renames a macro together with its draft', async () => {
+  test('renames a macro together with its draft', async () => {
     const { store } = await openStoreWithDraft();
 
     store.dispatch(renameMacro(MACRO, 'Export'));
@@ -42,7 +42,7 @@ describe('the macro store', () => {
     });
   });
 
-  it('duplicates a macro under a new id', async () => {
+  test('duplicates a macro under a new id', async () => {
     const { store } = await openStoreWithDraft();
 
     store.dispatch(duplicateMacro(MACRO));
@@ -53,7 +53,7 @@ describe('the macro store', () => {
     ]);
   });
 
-  it('deletes a macro together with its draft', async () => {
+  test('deletes a macro together with its draft', async () => {
     const { store } = await openStoreWithDraft();
 
     store.dispatch(deleteMacroWithDraft(MACRO));
@@ -62,7 +62,7 @@ describe('the macro store', () => {
     expect(store.getState().macroDrafts).toEqual({});
   });
 
-  it('restores a deleted macro and its draft', async () => {
+  test('restores a deleted macro and its draft', async () => {
     const { store } = await openStoreWithDraft();
     const restoreMacro = store.dispatch(deleteMacroWithDraft(MACRO));
 

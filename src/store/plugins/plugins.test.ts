@@ -1,3 +1,4 @@
+import { buildComputer } from '../../../test/builders';
 import { buildPlugin } from '../../../test/pluginBuilder';
 import { openTestStore } from '../../../test/testStore';
 import { deleteComputer, saveComputer } from '../computers/slice';
@@ -8,14 +9,7 @@ import {
   selectPlugins,
 } from './selectors';
 
-const COMPUTER = {
-  id: 'studio',
-  pairingId: 'pairing-1',
-  name: 'Studio Mac',
-  host: '127.0.0.1',
-  port: 47810,
-  lastSeen: '2027-01-01T00:00:00.000Z',
-};
+const COMPUTER = buildComputer();
 const POWER = { pluginId: 'lamp', actionId: 'power' };
 
 async function openPairedStore() {
@@ -30,38 +24,38 @@ async function openStoreWithPlugin() {
   return app;
 }
 
-it('keeps the plugin list after a disconnection', async () => {
+test('keeps the plugin list after a disconnection', async () => {
   const { store, computer } = await openStoreWithPlugin();
   computer.disconnect();
   expect(selectPlugins(store.getState())).toEqual([buildPlugin()]);
 });
 
-it('shows no plugin of another computer', async () => {
+test('shows no plugin of another computer', async () => {
   const { store } = await openStoreWithPlugin();
   store.dispatch(saveComputer({ ...COMPUTER, id: 'laptop' }));
   store.dispatch(updateSettings({ activeComputerId: 'laptop' }));
   expect(selectPlugins(store.getState())).toEqual([]);
 });
 
-it('deletes the list of a forgotten computer', async () => {
+test('deletes the list of a forgotten computer', async () => {
   const { store } = await openStoreWithPlugin();
   store.dispatch(deleteComputer(COMPUTER.id));
   expect(store.getState().pluginLists).toEqual({});
 });
 
-it('reports an action as missing once its plugin is removed', async () => {
+test('reports an action as missing once its plugin is removed', async () => {
   const { store, computer } = await openStoreWithPlugin();
   expect(selectIsPluginActionMissing(store.getState(), POWER)).toBe(false);
   computer.sendMessage({ t: 'plugins', plugins: [] });
   expect(selectIsPluginActionMissing(store.getState(), POWER)).toBe(true);
 });
 
-it('reports no action as missing before the computer has sent its list', async () => {
+test('reports no action as missing before the computer has sent its list', async () => {
   const { store } = await openPairedStore();
   expect(selectIsPluginActionMissing(store.getState(), POWER)).toBe(false);
 });
 
-it('gives a ready-made control the range and icon of its action', async () => {
+test('gives a ready-made control the range and icon of its action', async () => {
   const { store } = await openStoreWithPlugin();
   expect(selectPluginControls(store.getState())).toEqual([
     {

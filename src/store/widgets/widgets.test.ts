@@ -1,3 +1,4 @@
+import { buildComputer } from '../../../test/builders';
 import { openTestStore, type TestStore } from '../../../test/testStore';
 import { LISBON } from '../../../test/widgetBuilders';
 import { saveComputer } from '../computers/slice';
@@ -69,16 +70,7 @@ describe('readings', () => {
   test("one computer's values are not shown for another", async () => {
     await loadReminders();
 
-    app.store.dispatch(
-      saveComputer({
-        id: 'other',
-        name: 'Other Mac',
-        host: '127.0.0.1',
-        port: 47810,
-        pairingId: 'other',
-        lastSeen: '2027-01-09T12:00:00Z',
-      }),
-    );
+    app.store.dispatch(saveComputer(buildComputer()));
 
     expect(getReadings().reminders).toBeUndefined();
   });

@@ -13,25 +13,25 @@ function searchScenes(text: string) {
   });
 }
 
-it('selects an exact match among several matches', () => {
+test('selects an exact match among several matches', () => {
   expect(searchScenes(' camera ').bestAction).toEqual(
     createSceneAction('Camera'),
   );
 });
 
-it('selects the only match', () => {
+test('selects the only match', () => {
   expect(searchScenes('scr').bestAction).toEqual(createSceneAction('Screen'));
 });
 
-it('selects the typed entry when nothing matches', () => {
+test('selects the typed entry when nothing matches', () => {
   expect(searchScenes('Outro ').bestAction).toEqual(createSceneAction('Outro'));
 });
 
-it('selects nothing while the text is ambiguous', () => {
+test('selects nothing while the text is ambiguous', () => {
   expect(searchScenes('Cam').bestAction).toBeNull();
 });
 
-it('offers the typed entry after partial matches', () => {
+test('offers the typed entry after partial matches', () => {
   expect(searchScenes('Cam').results.map(({ action }) => action)).toEqual(
     ['Camera', 'Camera 2', 'Cam'].map(createSceneAction),
   );
