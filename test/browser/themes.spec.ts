@@ -93,7 +93,7 @@ test.describe('gallery', () => {
 
 test.describe('editor', () => {
   test.beforeEach(async ({ app, screens }) => {
-    await app.getButton('Create theme').click();
+    await app.getButton('New theme').click();
     await expect(screens.hexField).toHaveValue('2ED373');
   });
 

@@ -27,9 +27,7 @@ const ThemeEditorScreen = ({ route }: ScreenProps<'ThemeEditor'>) => {
   const buttons = <EditorButtons editor={editor} />;
   return (
     <Screen
-      title={t(
-        editor.original ? 'themes.editor.title' : 'themes.editor.newTitle',
-      )}
+      title={t(editor.original ? 'themes.editor.title' : 'themes.create')}
       bottomBar={hasBottomBar && buttons}
     >
       <View style={[styles.fill, isWide && styles.row]} onLayout={handleLayout}>

@@ -77,7 +77,10 @@ const ThemeList = ({
 };
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
+  content: {
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.tight,
+  },
   row: { flexDirection: 'row', gap: SPACING.gap, paddingBottom: SPACING.gap },
 });
 
