@@ -91,6 +91,8 @@ export class LayoutScreens {
     const [from, to] = [await getCenter(source), await getCenter(target)];
     const finger = await (await Touchscreen.open(this.page)).press(from);
     await finger.moveBy({ x: to.x - from.x, y: to.y - from.y }, 20);
+    // In a browser, Gesture Handler skips a move that enters or leaves the view, so the finger ends slowly.
+    await finger.moveBy({ x: 4 }, 4);
     return finger;
   }
 
