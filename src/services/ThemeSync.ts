@@ -5,7 +5,7 @@ import { formatCanonicalJson } from '../utils/canonicalJson';
 import type { Link } from './link/Link';
 
 /** The device's custom themes, deleted ones included. */
-export interface ThemeReplica {
+interface ThemeReplica {
   listRecords(): ThemeRecord[];
   storeRecords(records: ThemeRecord[]): void;
 }

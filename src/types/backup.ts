@@ -29,7 +29,6 @@ export const SnapshotSchema = v.object({
 
 export type Snapshot = v.InferOutput<typeof SnapshotSchema>;
 export type BackupCounts = Snapshot['counts'];
-export type BackupCollection = (typeof BACKUP_COLLECTIONS)[number];
 
 export interface BackupContent {
   layouts: Layout[];

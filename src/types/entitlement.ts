@@ -53,6 +53,6 @@ export const AdStateSchema = v.object({
 
 export type Slot = v.InferOutput<typeof SlotSchema>;
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
-export type Refusal = NonNullable<Entitlement['refusal']>;
+export type ProRefusal = NonNullable<Entitlement['refusal']>;
 export type ReceiptRefusal = v.InferOutput<typeof ReceiptRefusalSchema>;
 export type AdState = v.InferOutput<typeof AdStateSchema>;

@@ -91,7 +91,6 @@ export const LayoutSchema = v.pipe(
 
 export type Control = v.InferOutput<typeof ControlSchema>;
 export type Layout = v.InferOutput<typeof LayoutSchema>;
-export type Category = (typeof CATEGORIES)[number];
 export type ControlType = (typeof CONTROL_TYPES)[number];
 export type KeyBehavior = (typeof KEY_BEHAVIORS)[number];
 export type Tint = (typeof TINTS)[number];

@@ -7,11 +7,10 @@ import {
 import { LayoutSchema } from '../types/layout';
 import { MacroSchema } from '../types/macro';
 import { VoiceCommandSchema } from '../types/voiceCommand';
+import { truncateText } from './text';
 
 /** In UTF-16 units. A chunk is encoded and encrypted in one task, so it must be small. */
 export const MAX_CHUNK_LENGTH = 32_768;
-
-const ENDS_IN_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 const LineSchema = v.pipe(
   v.string(),
@@ -46,9 +45,7 @@ export function* encodeBackup(content: BackupContent): Generator<string> {
       text += `${JSON.stringify({ collection, item })}\n`;
       while (text.length > MAX_CHUNK_LENGTH) {
         // Half of a surrogate pair has no UTF-8 encoding.
-        const chunk = text
-          .slice(0, MAX_CHUNK_LENGTH)
-          .replace(ENDS_IN_HIGH_SURROGATE, '');
+        const chunk = truncateText(text, MAX_CHUNK_LENGTH);
         text = text.slice(chunk.length);
         yield chunk;
       }

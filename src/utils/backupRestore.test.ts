@@ -1,24 +1,23 @@
-import { buildControl, buildLayout, buildMacro } from '../../test/builders';
-import type { Action } from '../types/action';
+import {
+  buildControl,
+  buildLayout,
+  buildMacro,
+  buildMacroAction,
+} from '../../test/builders';
 import type { BackupContent } from '../types/backup';
 import { planRestore } from './backupRestore';
-
-const createMacroAction = (macroId: string): Action => ({
-  kind: 'macro',
-  payload: { macroId },
-});
 
 const EMPTY: BackupContent = { layouts: [], macros: [], voiceCommands: [] };
 const MACRO = buildMacro();
 const EDITED_MACRO = buildMacro({ steps: [{ type: 'key', value: 'cmd+q' }] });
 const LAYOUT = buildLayout({
   appBundleIds: ['com.example.one', 'com.example.two'],
-  controls: [buildControl({ action: createMacroAction(MACRO.id) })],
+  controls: [buildControl({ action: buildMacroAction(MACRO.id) })],
 });
 const COMMAND = {
   id: 'voice-1',
   phrase: 'Publish',
-  action: createMacroAction(MACRO.id),
+  action: buildMacroAction(MACRO.id),
 };
 const BACKUP: BackupContent = {
   layouts: [LAYOUT],
@@ -67,10 +66,8 @@ test('restored keys and phrases run the copy of an edited macro', () => {
     macros: [EDITED_MACRO],
   });
 
-  expect(layouts[0].controls[0].action).toEqual(
-    createMacroAction(macros[0].id),
-  );
-  expect(voiceCommands[0].action).toEqual(createMacroAction(macros[0].id));
+  expect(layouts[0].controls[0].action).toEqual(buildMacroAction(macros[0].id));
+  expect(voiceCommands[0].action).toEqual(buildMacroAction(macros[0].id));
 });
 
 test('a layout that was edited since is added as a copy without apps', () => {
@@ -101,7 +98,7 @@ test("a phrase that is in use keeps the device's action", () => {
   const deviceCommand = {
     id: 'other',
     phrase: ' publish',
-    action: createMacroAction('other'),
+    action: buildMacroAction('other'),
   };
 
   expect(

@@ -78,3 +78,24 @@ export function ensureContrast(
   }
   return limit;
 }
+
+export function ensureContrastOnAll(
+  color: string,
+  backgrounds: string[],
+  minContrast: number,
+): string {
+  return backgrounds.reduce(
+    (adjusted, background) => ensureContrast(adjusted, background, minContrast),
+    color,
+  );
+}
+
+/** Returns `color` if only one of it and `background` is dark, else a neutral color of the opposite lightness. */
+export function ensureOppositeLightness(
+  color: string,
+  background: string,
+): string {
+  return isDarkColor(color) === isDarkColor(background)
+    ? mixColors(selectContrastingColor(background), background, 0.1)
+    : color;
+}

@@ -13,6 +13,8 @@ import {
   applyAlpha,
   calculateContrast,
   ensureContrast,
+  ensureContrastOnAll,
+  ensureOppositeLightness,
   formatChannels,
   isDarkColor,
   mixColors,
@@ -71,10 +73,7 @@ const MAX_NEUTRAL_CHROMA = 60;
 
 /** Returns `preferred` if it is readable on `background`, else a readable neutral color. */
 function selectTextColor(preferred: string, background: string): string {
-  const hue =
-    isDarkColor(preferred) === isDarkColor(background)
-      ? mixColors(selectContrastingColor(background), background, 0.1)
-      : preferred;
+  const hue = ensureOppositeLightness(preferred, background);
   return ensureContrast(hue, background, MIN_TEXT_CONTRAST);
 }
 
@@ -183,9 +182,10 @@ export function deriveDeckTokens(theme: Theme): DeckTokens {
   const backgroundGradient =
     material === 'glass' ? deriveBackgroundGradient(colors) : null;
   const ensureReadable = (color: string) =>
-    (backgroundGradient ?? [colors.bg]).reduce(
-      (adjusted, stop) => ensureContrast(adjusted, stop, MIN_TEXT_CONTRAST),
+    ensureContrastOnAll(
       color,
+      backgroundGradient ?? [colors.bg],
+      MIN_TEXT_CONTRAST,
     );
   return {
     background: colors.bg,

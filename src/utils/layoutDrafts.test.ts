@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { buildLayout } from '../../test/builders';
 import { layoutArbitrary } from '../../test/layoutArbitraries';
+import { MAX_NAME_LENGTH } from '../constants/limits';
 import { LayoutSchema } from '../types/layout';
 import { createEmptyLayout, duplicateLayout } from './layoutDrafts';
 
@@ -47,4 +48,9 @@ test.each([
     builtIn: false,
     appBundleIds: expected,
   });
+});
+
+test('a long name is shortened without splitting an emoji', () => {
+  const prefix = 'a'.repeat(MAX_NAME_LENGTH - 1);
+  expect(duplicateLayout(buildLayout(), `${prefix}🎬`).name).toBe(prefix);
 });

@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH } from '../constants/limits';
 import type { Layout } from '../types/layout';
 import { createId } from './id';
 import { getAppPatterns } from './layoutSelection';
+import { truncateText } from './text';
 
 /** Saving replaces this `updatedAt`. */
 const UNSAVED_TIMESTAMP = new Date(0).toISOString();
@@ -9,7 +10,7 @@ const UNSAVED_TIMESTAMP = new Date(0).toISOString();
 export function createEmptyLayout(name: string): Layout {
   return {
     id: createId(),
-    name: name.slice(0, MAX_NAME_LENGTH),
+    name: truncateText(name, MAX_NAME_LENGTH),
     category: 'everyday',
     builtIn: false,
     icon: 'layout-grid',
@@ -30,7 +31,7 @@ export function duplicateLayout(layout: Layout, name: string): Layout {
   return {
     ...layout,
     id: createId(),
-    name: name.slice(0, MAX_NAME_LENGTH),
+    name: truncateText(name, MAX_NAME_LENGTH),
     builtIn: false,
     appBundleIds: layout.builtIn ? getAppPatterns(layout) : [],
     appNames: undefined,

@@ -2,6 +2,7 @@ import { CONTROL_ICONS } from '../constants/controlIcons';
 import { ICONS_BY_SHORTCUT, ICONS_BY_TITLE } from '../constants/menuIcons';
 import type { MenuItem, QueryData } from '../types/query';
 import { parseShortcut } from './shortcut';
+import { collapseWhiteSpace } from './text';
 
 /** A menu item that has no submenu. */
 export interface MenuCommand {
@@ -89,8 +90,7 @@ export function findCommandPairs(
       const subject = title
         .replace(pattern, '')
         .replace(/^(show|select|go to|make)\b/i, '');
-      const label =
-        subject.replace(/\s+/g, ' ').trim() || path[path.length - 2];
+      const label = collapseWhiteSpace(subject) || path[path.length - 2];
       return pattern.test(title) && increase && decrease
         ? [{ label, decrease, increase }]
         : [];

@@ -14,6 +14,7 @@ import {
   type CommandPair,
   type MenuCommand,
 } from './menuCommands';
+import { truncateText } from './text';
 
 /** Knobs fill the right half from its bottom edge, which is nearest to the thumb. */
 const KNOB_CELLS: Cell[] = [
@@ -38,7 +39,7 @@ function createKnob(
     ...cell,
     w: 2,
     h: 2,
-    label: label.slice(0, MAX_LABEL_LENGTH),
+    label: truncateText(label, MAX_LABEL_LENGTH),
     icon: findIconForTitle(label),
     action: { kind: 'shortcut', payload: { decrease, increase } },
   };
@@ -60,7 +61,7 @@ function createKey(
     type: 'key',
     ...cell,
     ...SINGLE_CELL,
-    label: label.slice(0, MAX_LABEL_LENGTH),
+    label: truncateText(label, MAX_LABEL_LENGTH),
     icon: suggestIcon(command) ?? (shortcut ? 'command' : 'menu'),
     tint: isDestructive ? 'red' : MENU_TINTS[menuIndex % MENU_TINTS.length],
     behavior: isDestructive ? 'confirm' : undefined,

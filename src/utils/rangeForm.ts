@@ -5,14 +5,14 @@ export const RANGE_FIELDS = ['min', 'max', 'step', 'resetValue'] as const;
 
 export type RangeField = (typeof RANGE_FIELDS)[number];
 export type RangeText = Record<RangeField, string>;
-type RangeError =
+type RangeFieldError =
   | 'notNumber'
   | 'tooLarge'
   | 'minNotBelowMax'
   | 'stepTooSmall'
   | 'stepTooLarge'
   | 'outsideRange';
-type RangeErrors = Partial<Record<RangeField, RangeError>>;
+type RangeErrors = Partial<Record<RangeField, RangeFieldError>>;
 type RangeValues = Pick<Control, RangeField>;
 
 interface ParsedRange {

@@ -11,6 +11,8 @@ import type { Theme } from '../types/theme';
 import {
   applyAlpha,
   ensureContrast,
+  ensureContrastOnAll,
+  ensureOppositeLightness,
   isDarkColor,
   mixColors,
   selectContrastingColor,
@@ -74,17 +76,6 @@ function deriveSurfaces(themeBackground: string): Surfaces {
   };
 }
 
-function ensureContrastOnAll(
-  color: string,
-  backgrounds: string[],
-  minContrast: number,
-): string {
-  return backgrounds.reduce(
-    (adjusted, background) => ensureContrast(adjusted, background, minContrast),
-    color,
-  );
-}
-
 function deriveTone(hue: string, surfaces: Surfaces): Tone {
   const surface = mixColors(surfaces.sheet, hue, 0.15);
   const foreground = ensureContrastOnAll(
@@ -126,12 +117,8 @@ function selectTextHue(
   background: string,
   deck: DeckTokens,
 ): string {
-  const hue =
-    isDarkColor(keyText) === isDarkColor(background)
-      ? mixColors(selectContrastingColor(background), background, 0.1)
-      : keyText;
   return ensureContrastOnAll(
-    hue,
+    ensureOppositeLightness(keyText, background),
     deck.backgroundGradient ?? [deck.background],
     MIN_GRAPHIC_CONTRAST,
   );

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { VIEWPORTS } from '../harness/environment';
 import { expect, test } from '../harness/layoutFixtures';
+import { setSafeAreaInsets } from '../harness/safeArea';
 import { APPS } from '../harness/StandInComputer';
 
 const PHONES = [
@@ -38,8 +39,7 @@ for (const { name, insets } of PHONES) {
   }) => {
     test.slow();
     await page.setViewportSize(VIEWPORTS[name]);
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await setSafeAreaInsets(page, insets);
     await app.launchPaired();
     const grid = page.getByTestId('deck-grid');
 

@@ -1,4 +1,4 @@
-import { buildControl } from '../builders';
+import { buildFullLayout } from '../builders';
 import { buildFrontLayout, CONTROLS } from '../deckLayouts';
 import { expect, test } from '../harness/layoutFixtures';
 import { getBounds } from '../harness/touch';
@@ -101,16 +101,8 @@ test.describe('a grid that fits the phone', () => {
 });
 
 test.describe('a full grid of 8 rows and 12 columns', () => {
-  const controls = Array.from({ length: 96 }, (_, index) =>
-    buildControl({
-      id: `key-${index}`,
-      label: `K${index}`,
-      row: Math.floor(index / 12),
-      col: index % 12,
-    }),
-  );
   test.beforeEach(({ launchEditor }) =>
-    launchEditor({ ...LAYOUT, rows: 8, cols: 12, controls }),
+    launchEditor(buildFullLayout({ appBundleIds: LAYOUT.appBundleIds })),
   );
 
   test('has cells of at least 44 dp', async ({ screens }) => {

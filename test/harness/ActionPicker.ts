@@ -3,6 +3,7 @@ import { i18n } from '../../src/i18n';
 import type { ActionKind } from '../../src/types/action';
 import type { ControlType } from '../../src/types/layout';
 import { buildFrontLayout, CONTROLS } from '../deckLayouts';
+import { expandToolbar } from './deck';
 import { LayoutScreens } from './LayoutScreens';
 import type { LaunchOptions, PreviewApp } from './PreviewApp';
 
@@ -35,10 +36,7 @@ export class ActionPicker {
       ...options,
     });
     await this.app.page.getByTestId('control-copy').waitFor();
-    const menuButton = this.app.page.getByTestId('toolbar-menu');
-    if (await menuButton.isVisible()) {
-      await menuButton.click();
-    }
+    await expandToolbar(this.app.page);
     await this.editor.openEditor();
   }
 

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../src/i18n';
-import { openFromToolbar } from './deck';
+import { expandToolbar, openFromToolbar } from './deck';
 import { getCenter, Touchscreen } from './touch';
 
 /** The layout library and the layout editor, in the language of `t`. */
@@ -19,7 +19,7 @@ export class LayoutScreens {
     return this.page.getByRole('textbox', { name, exact: true });
   }
 
-  /** Returns a card of the library or a control of the canvas. Both are labelled "<name>, <details>". */
+  /** Returns a card of the library or a control of the canvas. Both are labeled "<name>, <details>". */
   getItem(name: string) {
     return this.page.getByRole('button', { name: new RegExp(`^${name}[,،] `) });
   }
@@ -48,12 +48,8 @@ export class LayoutScreens {
     return this.getButton(this.t('deck.edit')).click();
   }
 
-  /** Where the deck's toolbar is collapsed, its menu has the offer. */
   async openMenuDraft() {
-    const menuButton = this.page.getByTestId('toolbar-menu');
-    if (await menuButton.isVisible()) {
-      await menuButton.click();
-    }
+    await expandToolbar(this.page);
     await this.page
       .getByRole('button', { name: this.t('deck.makeLayout') })
       .click();

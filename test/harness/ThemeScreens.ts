@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../src/i18n';
 import type { ColorRole } from '../../src/types/theme';
-import { openFromToolbar } from './deck';
+import { openFromSettings, openFromToolbar } from './deck';
 import type { PreviewApp } from './PreviewApp';
 
 /** The theme gallery, the theme editor and the Backup screen of one device. */
@@ -49,8 +49,7 @@ export class ThemeScreens {
   }
 
   async openBackup() {
-    await openFromToolbar(this.app.page, this.t('deck.toolbar.settings'));
-    await this.app.getButton(this.t('settings.links.backup')).click();
+    await openFromSettings(this.app.page, this.t, 'backup');
   }
 
   searchThemes(query: string) {

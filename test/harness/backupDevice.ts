@@ -1,10 +1,15 @@
-import type { Action } from '../../src/types/action';
-import { buildControl, buildLayout, buildMacro } from '../builders';
+import {
+  buildControl,
+  buildFullLayout,
+  buildLayout,
+  buildMacro,
+  buildMacroAction,
+} from '../builders';
 import type { LaunchOptions } from './PreviewApp';
 import { APPS } from './StandInComputer';
 
 const MACRO = buildMacro({ steps: [{ type: 'text', value: 'Restored' }] });
-const MACRO_ACTION: Action = { kind: 'macro', payload: { macroId: MACRO.id } };
+const MACRO_ACTION = buildMacroAction(MACRO.id);
 
 /** A device whose key "Publish" and phrase "Go live" run a macro that types "Restored". */
 export const BACKUP_DEVICE: LaunchOptions = {
@@ -24,16 +29,8 @@ export const BACKUP_DEVICE: LaunchOptions = {
   },
 };
 
-/** Each layout is about 16 kB of JSON. */
 export function buildFullLayouts(layoutCount: number) {
-  const controls = Array.from({ length: 96 }, (_, index) =>
-    buildControl({
-      id: `control-${index}`.padEnd(36, '-'),
-      row: index % 8,
-      col: Math.floor(index / 8),
-    }),
-  );
   return Array.from({ length: layoutCount }, (_, index) =>
-    buildLayout({ id: `layout-${index}`, rows: 8, cols: 12, controls }),
+    buildFullLayout({ id: `layout-${index}` }),
   );
 }

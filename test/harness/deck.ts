@@ -4,18 +4,25 @@ import type settingsStrings from '../../src/i18n/en/settings.json';
 
 type SettingsLink = keyof typeof settingsStrings.links;
 
+/** Opens the toolbar's menu if the toolbar is collapsed, and returns whether it is. */
+export async function expandToolbar(page: Page) {
+  await page.getByRole('toolbar').waitFor();
+  const menuButton = page.getByTestId('toolbar-menu');
+  const isCollapsed = await menuButton.isVisible();
+  if (isCollapsed) {
+    await menuButton.click();
+  }
+  return isCollapsed;
+}
+
 /** Presses a button of the deck's toolbar, through its menu where the toolbar is collapsed. */
 export async function openFromToolbar(page: Page, label: string) {
   const button = page.getByRole('button', { name: label, exact: true });
-  const toolbar = page.getByRole('toolbar');
-  await toolbar.waitFor();
-  const menuButton = toolbar.getByTestId('toolbar-menu');
-  if (await menuButton.isVisible()) {
-    await menuButton.click();
+  if (await expandToolbar(page)) {
     // A key can have the same label as a menu item.
     await button.and(page.locator(':not([data-testid^="control-"])')).click();
   } else {
-    await toolbar.locator(button).click();
+    await page.getByRole('toolbar').locator(button).click();
   }
 }
 

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { i18n } from '../../src/i18n';
 import { VIEWPORTS } from './environment';
 import { test } from './fixtures';
+import { setSafeAreaInsets } from './safeArea';
 
 const NOTCH_INSETS = { top: 47, bottom: 34 };
 const TABLET_INSETS = { top: 24, bottom: 20 };
@@ -74,8 +75,7 @@ export function describeVariants(defineTests: (variant: Variant) => void) {
         await page.addInitScript(
           `localStorage.previewFontScale = ${fontScale}`,
         );
-        const devTools = await page.context().newCDPSession(page);
-        await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+        await setSafeAreaInsets(page, insets);
       });
 
       defineTests({

@@ -1,6 +1,7 @@
 import { DECK_WIDGET_KINDS } from '../../src/types/layout';
 import { WIDGET_KINDS } from '../../src/types/widget';
 import { buildControl, buildLayout } from '../builders';
+import { setSafeAreaInsets } from '../harness/safeArea';
 import { APPS } from '../harness/StandInComputer';
 import { describeVariants } from '../harness/variants';
 import { expect, test } from '../harness/widgetFixtures';
@@ -43,8 +44,7 @@ describeVariants(({ t, captureScreen }) => {
     await captureScreen(page, 'screensaver-offline');
 
     const { width, height } = page.viewportSize()!;
-    const devTools = await page.context().newCDPSession(page);
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: {} });
+    await setSafeAreaInsets(page, {});
     await page.setViewportSize({ width: height, height: width });
     await captureScreen(page, 'screensaver-rotated');
   });

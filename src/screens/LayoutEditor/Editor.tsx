@@ -28,10 +28,10 @@ const SIDE_COLUMN_WIDTH = { tablet: 400, phone: 350 };
 const Editor = ({ initialLayout, isNew }: EditorProps) => {
   const { t } = useTranslation();
   const editor = useLayoutEditor(initialLayout);
-  const { isTablet, isLandscape } = useWindowLayout();
+  const { isTablet, isLandscape, isPhoneLandscape } = useWindowLayout();
   const [canvasSize, handleCanvasLayout] = useMeasuredSize();
   const hasSideColumn = isTablet || isLandscape;
-  const hasBottomBar = isTablet || !isLandscape;
+  const hasBottomBar = !isPhoneLandscape;
   const buttons = (
     <View style={styles.buttons}>
       <HistoryButtons {...editor} />

@@ -42,7 +42,7 @@ const PreviewSheet = ({
 }: PreviewSheetProps) => {
   const { t } = useTranslation();
   const usage = useLayoutUsage(layout);
-  const { width, height, isLandscape, isTablet } = useWindowLayout();
+  const { width, height, isLandscape, isPhoneLandscape } = useWindowLayout();
   const previewWidth =
     Math.min(width, MAX_COLUMN_WIDTH) - 2 * (SPACING.gutter + SPACING.gap);
   const geometry = calculateGridGeometry(layout, {
@@ -61,9 +61,7 @@ const PreviewSheet = ({
       <Text variant="caption" tone={usage.tone} style={styles.usage}>
         {usage.text}
       </Text>
-      <View
-        style={[styles.body, isLandscape && !isTablet && styles.commandsFirst]}
-      >
+      <View style={[styles.body, isPhoneLandscape && styles.commandsFirst]}>
         <DeckBackground
           role="img"
           accessible

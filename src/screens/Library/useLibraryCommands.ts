@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useToast } from '../../hooks/useToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { showLayoutInPane } from '../../store/deck/slice';
 import {
   commitLayout,
   discardLayout,
   reinstateBuiltInLayout,
-  type UndoChange,
 } from '../../store/layouts/thunks';
 import type { PaneIndex } from '../../types/deck';
 import type { Layout } from '../../types/layout';
@@ -32,16 +31,11 @@ export function useLibraryCommands(
 ): LibraryCommands {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   return useMemo(() => {
-    const offerUndo = (message: string, undoChange: UndoChange) =>
-      showToast({
-        message,
-        action: { label: t('common.undo'), onPress: undoChange },
-      });
     const reinstateLayout = (layout: Layout) =>
-      offerUndo(
+      showUndoToast(
         t('layouts.reinstated', { name: layout.name }),
         dispatch(reinstateBuiltInLayout(layout)),
       );
@@ -79,17 +73,17 @@ export function useLibraryCommands(
               appBundleIds: [],
             }
           : layout;
-        offerUndo(
+        showUndoToast(
           t('layouts.assigned', { app: app.name, name: owner.name }),
           dispatch(commitLayout(assignApp(owner, app))),
         );
       },
       reinstateLayout,
       deleteLayout: layout =>
-        offerUndo(
+        showUndoToast(
           t('common.deleted', { name: layout.name }),
           dispatch(discardLayout(layout)),
         ),
     };
-  }, [t, dispatch, showToast, navigation]);
+  }, [t, dispatch, showUndoToast, navigation]);
 }

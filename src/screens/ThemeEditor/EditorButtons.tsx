@@ -1,12 +1,11 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import DiscardGuard from '../../components/DiscardGuard';
 import HistoryButtons from '../../components/HistoryButtons';
 import { SPACING } from '../../constants/design';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import { useToast } from '../../hooks/useToast';
 import { updateSettings } from '../../store/settings/slice';
 import { commitTheme } from '../../store/themes/thunks';
@@ -24,14 +23,7 @@ const EditorButtons = ({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { goBack } = useNavigation();
-  const [isSaved, setIsSaved] = useState(false);
-
-  useEffect(() => {
-    if (isSaved) {
-      goBack();
-    }
-  }, [isSaved, goBack]);
+  const [isSaved, closeAfterSave] = useCloseAfterSave();
 
   const handleSave = () => {
     const name = draft.name.trim();
@@ -47,7 +39,7 @@ const EditorButtons = ({
       dispatch(commitTheme(original, design));
     }
     showToast({ message: t('themes.editor.saved', { name }) });
-    setIsSaved(true);
+    closeAfterSave();
   };
 
   return (

@@ -19,10 +19,10 @@ const MIN_STACKED_HEIGHT = STACKED_PREVIEW_HEIGHT + 120;
 const ThemeEditorScreen = ({ route }: ScreenProps<'ThemeEditor'>) => {
   const { t } = useTranslation();
   const editor = useThemeEditor(route.params);
-  const { isTablet, isLandscape } = useWindowLayout();
+  const { isTablet, isLandscape, isPhoneLandscape } = useWindowLayout();
   const [size, handleLayout] = useMeasuredSize();
   const isWide = isTablet || isLandscape;
-  const hasBottomBar = isTablet || !isLandscape;
+  const hasBottomBar = !isPhoneLandscape;
   const hasPreview = isWide || !size || size.height >= MIN_STACKED_HEIGHT;
   const buttons = <EditorButtons editor={editor} />;
   return (

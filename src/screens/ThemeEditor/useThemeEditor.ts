@@ -12,6 +12,7 @@ import type { RootState } from '../../store/types';
 import type { RouteParameters } from '../../types/navigation';
 import type { ColorRole, Theme, ThemeDesign } from '../../types/theme';
 import { formatCanonicalJson } from '../../utils/canonicalJson';
+import { truncateText } from '../../utils/text';
 
 export interface ThemeEditor {
   draft: Theme;
@@ -56,7 +57,10 @@ export function useThemeEditor(
     );
     return {
       original: null,
-      initialDraft: { ...source, name: copyName.slice(0, MAX_NAME_LENGTH) },
+      initialDraft: {
+        ...source,
+        name: truncateText(copyName, MAX_NAME_LENGTH),
+      },
     };
   });
   const history = useEditHistory(() => initialDraft);

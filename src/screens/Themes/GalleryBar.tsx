@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ChipBar from '../../components/ChipBar';
+import FilterBar from '../../components/FilterBar';
 import IconButton from '../../components/IconButton';
 import SearchField from '../../components/SearchField';
 import { SPACING } from '../../constants/design';
@@ -17,16 +18,15 @@ interface GalleryBarProps {
 
 const GalleryBar = ({ gallery, onCreate }: GalleryBarProps) => {
   const { t } = useTranslation();
-  const { isLandscape, isTablet } = useWindowLayout();
-  const isSingleRow = isLandscape && !isTablet;
+  const { isTablet } = useWindowLayout();
   const createProps = {
     icon: Plus,
     label: t('themes.create'),
     onPress: onCreate,
   };
   return (
-    <View style={isSingleRow ? styles.row : styles.stack}>
-      <View style={isSingleRow && styles.inlineFilters}>
+    <FilterBar
+      filters={
         <ChipBar
           options={GALLERY_FILTERS.map(value => ({
             value,
@@ -35,8 +35,9 @@ const GalleryBar = ({ gallery, onCreate }: GalleryBarProps) => {
           value={gallery.filter}
           onChange={gallery.setFilter}
         />
-      </View>
-      <View style={[styles.row, isSingleRow && styles.fill]}>
+      }
+    >
+      <View style={styles.row}>
         <SearchField
           placeholder={t('themes.search')}
           value={gallery.query}
@@ -49,15 +50,13 @@ const GalleryBar = ({ gallery, onCreate }: GalleryBarProps) => {
           <IconButton variant="filled" {...createProps} />
         )}
       </View>
-    </View>
+    </FilterBar>
   );
 };
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACING.small },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   fill: { flex: 1 },
-  inlineFilters: { flex: 1.4, overflow: 'hidden', paddingEnd: SPACING.gutter },
 });
 
 export default GalleryBar;

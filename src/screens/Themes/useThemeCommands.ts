@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useToast } from '../../hooks/useToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { getThemeName } from '../../i18n/getThemeName';
 import { updateSettings } from '../../store/settings/slice';
 import { deleteTheme } from '../../store/themes/thunks';
@@ -18,7 +18,7 @@ export function useThemeCommands(
 ): Record<ThemeCommandName, (theme: Theme) => void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   return {
     applyTheme({ id }) {
       dispatch(updateSettings({ themeId: id }));
@@ -29,10 +29,10 @@ export function useThemeCommands(
       navigation.navigate('ThemeEditor', { baseThemeId: id }),
     deleteTheme(theme) {
       const restoreTheme = dispatch(deleteTheme(theme));
-      showToast({
-        message: t('common.deleted', { name: getThemeName(t, theme) }),
-        action: { label: t('common.undo'), onPress: restoreTheme },
-      });
+      showUndoToast(
+        t('common.deleted', { name: getThemeName(t, theme) }),
+        restoreTheme,
+      );
     },
   };
 }

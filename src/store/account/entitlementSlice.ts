@@ -4,7 +4,7 @@ import { PENDING_PURCHASE_TIMEOUT_MS } from '../../constants/entitlement';
 import {
   EntitlementSchema,
   type ReceiptRefusal,
-  type Refusal,
+  type ProRefusal,
   type Slot,
 } from '../../types/entitlement';
 import { calculateTrialDaysLeft } from '../../utils/entitlement';
@@ -65,7 +65,7 @@ export const entitlementSlice = createSlice({
     /** Keeps `pro` and `lastVerified`: a refusal only stops Pro from being renewed. */
     recordRefusal(
       entitlement,
-      { payload }: PayloadAction<{ refusal: Refusal; checkedAt: string }>,
+      { payload }: PayloadAction<{ refusal: ProRefusal; checkedAt: string }>,
     ) {
       entitlement.refusal = payload.refusal;
       entitlement.lastChecked = payload.checkedAt;

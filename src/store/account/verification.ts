@@ -5,7 +5,7 @@ import type { Services } from '../../services/services';
 import { loadSessionToken } from '../../services/sessionToken';
 import {
   ReceiptRefusalSchema,
-  type Refusal,
+  type ProRefusal,
   type Slot,
 } from '../../types/entitlement';
 import type { AppThunk } from '../types';
@@ -24,7 +24,7 @@ import {
 
 /** The server's decision about this device. Without a refusal, it grants Pro. */
 interface Decision {
-  refusal: Refusal | null;
+  refusal: ProRefusal | null;
   slots: Slot[];
   purchaseId?: string;
 }

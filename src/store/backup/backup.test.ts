@@ -1,4 +1,4 @@
-import { buildLayout, buildMacro } from '../../../test/builders';
+import { buildComputer, buildLayout, buildMacro } from '../../../test/builders';
 import { openTestStore } from '../../../test/testStore';
 import type { Services } from '../../services/services';
 import type { Snapshot } from '../../types/backup';
@@ -9,14 +9,7 @@ import { selectBackupContent, selectBackupStatus } from './selectors';
 import { backUpDevice, restoreSnapshot } from './thunks';
 
 const TIMESTAMP = '2027-01-01T00:00:00Z';
-const COMPUTER = {
-  id: 'computer-1',
-  pairingId: 'pairing-1',
-  name: 'Studio Mac',
-  host: '127.0.0.1',
-  port: 47810,
-  lastSeen: TIMESTAMP,
-};
+
 const TWO_CHUNK_MACRO = buildMacro({
   steps: [{ type: 'text', value: 'x'.repeat(40_000) }],
 });
@@ -27,7 +20,7 @@ async function openBackupStore(services?: Partial<Services>) {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   const testStore = await openTestStore(services);
   const { store, computer } = testStore;
-  store.dispatch(saveComputer(COMPUTER));
+  store.dispatch(saveComputer(buildComputer()));
   await jest.advanceTimersByTimeAsync(0);
   computer.connect();
 

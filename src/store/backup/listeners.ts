@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import type { Unsubscribe } from '../../types/common';
-import { observeState } from '../observeState';
+import { observeState, observeStateTimeout } from '../observeState';
 import type { ListenerContext } from '../types';
 import {
   selectBackupContent,
@@ -19,23 +19,18 @@ const UPLOAD_DELAYS_MS: Partial<Record<BackupStatus, number>> = {
 /** Backs up after each change, while the deck is not in use. */
 export function startListeners({ store }: ListenerContext): Unsubscribe[] {
   const loadedContent = selectBackupContent(store.getState());
-  let uploadTimer: ReturnType<typeof setTimeout> | undefined;
+
   return [
     observeState(store, selectBackupContent, content => {
       if (content !== loadedContent) {
         store.dispatch(setBackedUpPairingId(null));
       }
     }),
-    observeState(store, selectBackupStatus, status => {
-      clearTimeout(uploadTimer);
-      const delayMs = UPLOAD_DELAYS_MS[status];
-      if (delayMs !== undefined) {
-        uploadTimer = setTimeout(
-          () => store.dispatch(backUpDevice(MIN_IDLE_MS)),
-          delayMs,
-        );
-      }
-    }),
-    () => clearTimeout(uploadTimer),
+    observeStateTimeout(
+      store,
+      selectBackupStatus,
+      status => UPLOAD_DELAYS_MS[status],
+      () => store.dispatch(backUpDevice(MIN_IDLE_MS)),
+    ),
   ];
 }

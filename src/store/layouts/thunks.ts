@@ -9,7 +9,7 @@ import { selectUserLayouts } from './selectors';
 import { deleteLayout, saveLayout } from './slice';
 
 /** Reverts the change that returned it. */
-export type UndoChange = () => void;
+type UndoChange = () => void;
 
 function restoreLayouts(
   dispatch: AppDispatch,
