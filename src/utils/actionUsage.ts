@@ -1,6 +1,7 @@
 import type { Action, ActionKind, ValueRange } from '../types/action';
 import type { Plugin } from '../types/plugin';
 import { findPluginAction } from './plugin';
+import { parseShortcut, type Stroke } from './shortcut';
 
 /** What triggers an action. */
 export type ActionUsage =
@@ -103,6 +104,14 @@ export function getActionInput(
   return kind === 'pointer' && payload.command === 'move'
     ? 'movement'
     : 'press';
+}
+
+/** Returns the stroke of a shortcut that has only modifiers, else undefined. */
+export function getModifierStroke({ payload }: Action): Stroke | undefined {
+  const strokes = 'keys' in payload ? parseShortcut(payload.keys) : null;
+  return strokes?.length === 1 && strokes[0].key === ''
+    ? strokes[0]
+    : undefined;
 }
 
 export function isActionSuitable(

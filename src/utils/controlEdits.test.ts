@@ -63,3 +63,21 @@ test('choosing the same action again keeps the range', () => {
     VOLUME_KNOB,
   );
 });
+
+test.each([
+  ['shift', 'hold'],
+  ['shift+a', undefined],
+])('a key that is given %s has the behavior %s', (keys, expectedBehavior) => {
+  const action: Action = { kind: 'shortcut', payload: { keys } };
+  expect(applyAction(buildControl(), action, { label: keys }).behavior).toBe(
+    expectedBehavior,
+  );
+});
+
+test("a toggle keeps its name when a macro's name becomes its label", () => {
+  const control = buildControl({ label: 'Focus', behavior: 'toggle' });
+  const macro: Action = { kind: 'macro', payload: { macroId: 'macro-1' } };
+  expect(
+    applyAction(control, macro, { label: 'Zen' }, { label: 'Focus' }),
+  ).toMatchObject({ label: 'Zen', toggleName: 'Focus' });
+});

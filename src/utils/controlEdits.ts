@@ -1,8 +1,9 @@
 import { MAX_LABEL_LENGTH } from '../constants/limits';
 import type { Action, ActionSuggestion } from '../types/action';
 import type { Control } from '../types/layout';
-import type { ActionUsage } from './actionUsage';
+import { getModifierStroke, type ActionUsage } from './actionUsage';
 import { NO_RANGE } from './rangeForm';
+import { storeToggleName } from './toggles';
 
 /** Returns null for a widget, which has no action. */
 export function getActionUsage({
@@ -33,9 +34,11 @@ export function applyAction(
   const hasCustomIcon =
     control.icon !== undefined && control.icon !== previousSuggestion?.icon;
   return {
-    ...control,
+    ...(action.kind === 'macro' ? storeToggleName(control) : control),
     ...NO_RANGE,
     ...suggestion.range,
+    // A modifier has an effect only while it is held.
+    ...(getModifierStroke(action) && { behavior: 'hold' }),
     action,
     label: hasCustomLabel
       ? control.label

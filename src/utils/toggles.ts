@@ -7,6 +7,14 @@ export function getToggleName(control: Control): string | null {
     : null;
 }
 
+/** Stores the label that a toggle uses as its name, so that a new label does not break the macros that read it. */
+export function storeToggleName(control: Control): Control {
+  const toggleName = getToggleName(control);
+  return toggleName === null || toggleName === control.id
+    ? control
+    : { ...control, toggleName };
+}
+
 export function isSameToggle(firstName: string, secondName: string): boolean {
   const normalizeName = (name: string) =>
     name.toLowerCase().replace(/\s+/g, ' ');

@@ -17,6 +17,7 @@ async function renderVolumeKnobForm(actionKinds: string[]) {
       kind="volume"
       usage="knob"
       action={{ kind: 'volume', payload: { command: 'level' } }}
+      onCreateMacro={jest.fn()}
       onSubmit={jest.fn()}
     />,
     app,

@@ -25,6 +25,7 @@ interface ActionFormProps {
   usage: ActionUsage;
   action?: Action;
   bundleId?: string;
+  onCreateMacro(): void;
   onSubmit(action: Action, suggestion: ActionSuggestion): void;
 }
 
@@ -34,6 +35,7 @@ const ActionForm = ({
   usage,
   action,
   bundleId,
+  onCreateMacro,
   onSubmit,
 }: ActionFormProps) => {
   const { t } = useTranslation();
@@ -66,6 +68,7 @@ const ActionForm = ({
           bundleId={bundleId}
           draft={draft}
           onChange={setDraft}
+          onCreateMacro={onCreateMacro}
         />
       </View>
       <View

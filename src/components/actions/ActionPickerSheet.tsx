@@ -8,6 +8,7 @@ import Sheet from '../Sheet';
 import ActionForm from './ActionForm';
 import { KIND_EDITORS } from './editors';
 import KindTile from './KindTile';
+import { useMacroCreation } from './useMacroCreation';
 
 interface ActionPickerSheetProps {
   isOpen: boolean;
@@ -16,8 +17,10 @@ interface ActionPickerSheetProps {
   action?: Action;
   /** The app whose menus are listed, and that Try it brings forward. */
   bundleId?: string;
+  /** The toggle that the key flips. A new macro starts with a branch for each of its states. */
+  toggleName?: string;
   onSelect(action: Action, suggestion: ActionSuggestion): void;
-  /** Also called after onSelect. */
+  /** Also called after a selection, and when the macro editor opens. */
   onClose(): void;
 }
 
@@ -26,10 +29,12 @@ const ActionPickerSheet = ({
   usage,
   action,
   bundleId,
+  toggleName,
   onSelect,
   onClose,
 }: ActionPickerSheetProps) => {
   const { t } = useTranslation();
+  const createMacro = useMacroCreation(toggleName, onSelect);
   const [selectedKind, setSelectedKind] = useState<ActionKind | null>(null);
   const [wasOpen, setWasOpen] = useState(isOpen);
   // The reset is on opening, so that the content does not change while the sheet slides away.
@@ -60,6 +65,7 @@ const ActionPickerSheet = ({
           usage={usage}
           action={action}
           bundleId={bundleId}
+          onCreateMacro={createMacro}
           onSubmit={(selected, suggestion) => {
             onSelect(selected, suggestion);
             onClose();

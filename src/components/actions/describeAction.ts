@@ -2,9 +2,11 @@ import type { TFunction } from 'i18next';
 import type { Action, ActionOfKind } from '../../types/action';
 import type { Macro } from '../../types/macro';
 import type { Plugin } from '../../types/plugin';
+import { getModifierStroke } from '../../utils/actionUsage';
 import { formatMenuPath } from '../../utils/menuPath';
 import { findPluginAction } from '../../utils/plugin';
 import { formatShortcut } from '../../utils/shortcut';
+import { describeStroke } from './describeKeys';
 import { DEFAULT_SCROLL_AMOUNT } from './presetActions';
 
 export interface DescriptionContext {
@@ -142,10 +144,14 @@ export function describeAction(
     detail: t(`actions.kinds.${action.kind}.name`),
   });
   switch (action.kind) {
-    case 'shortcut':
+    case 'shortcut': {
+      const modifierStroke = getModifierStroke(action);
       return describeWithKind(
-        Object.values(action.payload).map(formatShortcut).join('  ·  '),
+        modifierStroke
+          ? describeStroke(t, modifierStroke)
+          : Object.values(action.payload).map(formatShortcut).join('  ·  '),
       );
+    }
     case 'menu': {
       const { path } = action.payload;
       return { title: path[path.length - 1], detail: formatMenuPath(path) };

@@ -30,6 +30,7 @@ it.each<[Action, string]>([
     { kind: 'scene', payload: { command: 'volume', input: 'input:Music' } },
     'Music',
   ],
+  [{ kind: 'shortcut', payload: { keys: 'shift' } }, 'Shift'],
   [{ kind: 'macro', payload: { macroId: 'deleted' } }, 'Macro deleted'],
 ])('labels %j as %s', (action, expected) => {
   expect(suggestControl(action, CONTEXT).label).toBe(expected);

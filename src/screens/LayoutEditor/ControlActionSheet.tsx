@@ -4,6 +4,7 @@ import { useDescriptionContext } from '../../components/actions/useDescriptionCo
 import type { Action, ActionSuggestion } from '../../types/action';
 import { applyAction, getActionUsage } from '../../utils/controlEdits';
 import { FALLBACK_PATTERN } from '../../utils/layoutSelection';
+import { storeToggleName } from '../../utils/toggles';
 import type { ControlFieldProps } from './controlFieldProps';
 
 const ControlActionSheet = ({ editor, control }: ControlFieldProps) => {
@@ -26,6 +27,11 @@ const ControlActionSheet = ({ editor, control }: ControlFieldProps) => {
         bundleId={editor.layout.appBundleIds.find(
           pattern => pattern !== FALLBACK_PATTERN,
         )}
+        toggleName={
+          control.behavior === 'toggle'
+            ? storeToggleName(control).toggleName
+            : undefined
+        }
         onSelect={handleSelect}
         onClose={() => editor.setIsActionPickerOpen(false)}
       />

@@ -7,6 +7,7 @@ import DiscardGuard from '../../components/DiscardGuard';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useToast } from '../../hooks/useToast';
 import { commitLayout } from '../../store/layouts/thunks';
+import { storeToggleName } from '../../utils/toggles';
 import { getControlName } from './describeControl';
 import type { LayoutEditor } from './useLayoutEditor';
 
@@ -44,7 +45,8 @@ const SaveButtons = ({ editor, isNew }: SaveButtonsProps) => {
       editor.inspectControl(null);
     } else {
       if (isNew || isChanged) {
-        dispatch(commitLayout({ ...layout, name }));
+        const controls = layout.controls.map(storeToggleName);
+        dispatch(commitLayout({ ...layout, name, controls }));
       }
       showToast(null);
       setIsSaved(true);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionPickerSheet from '../../components/actions/ActionPickerSheet';
 import ActionRow from '../../components/actions/ActionRow';
@@ -31,6 +32,8 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  // The picker can open another screen. The form returns with its draft afterwards.
+  const isScreenFocused = useIsFocused();
   const commands = useAppSelector(selectVoiceCommands);
   const [draft, setDraft] = useState(original);
   const [error, setError] = useState<DraftError | null>(null);
@@ -83,7 +86,7 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
   return (
     <>
       <Sheet
-        isOpen={step === 'form' || step === 'picker'}
+        isOpen={isScreenFocused && (step === 'form' || step === 'picker')}
         title={t(
           storedCommand ? 'voice.editor.editTitle' : 'voice.list.create',
         )}

@@ -1,6 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../Button';
 import EmptyState from '../../EmptyState';
@@ -8,22 +6,13 @@ import { KIND_APPEARANCES } from '../actionKinds';
 
 interface EmptyLibraryProps {
   kind: 'macro' | 'plugin';
+  onAdd(): void;
 }
 
-const ROUTE_NAMES = { macro: 'Macros', plugin: 'Plugins' } as const;
-
 /** Leads from an empty macro or plugin list to the screen that fills it. */
-const EmptyLibrary = ({ kind }: EmptyLibraryProps) => {
+const EmptyLibrary = ({ kind, onAdd }: EmptyLibraryProps) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { dismissAll } = useBottomSheetModal();
   const { icon, tone } = KIND_APPEARANCES[kind];
-
-  const handlePress = () => {
-    // The picker can lie on top of an editor's own sheet, which would cover the new screen.
-    dismissAll();
-    navigation.navigate(ROUTE_NAMES[kind]);
-  };
 
   return (
     <View style={styles.container}>
@@ -36,7 +25,7 @@ const EmptyLibrary = ({ kind }: EmptyLibraryProps) => {
         <Button
           variant="outlined"
           label={t(`actions.${kind}.open`)}
-          onPress={handlePress}
+          onPress={onAdd}
         />
       </EmptyState>
     </View>

@@ -1,16 +1,26 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectMacros } from '../../../store/macros/selectors';
+import Chip from '../../Chip';
+import ChipGroup from '../../ChipGroup';
 import ChoiceList from './ChoiceList';
 import EmptyLibrary from './EmptyLibrary';
-import type { EditorProps } from './types';
+import type { KindEditorProps } from './types';
 
-const MacroList = ({ draft, onChange }: EditorProps) => {
+const MacroList = ({ draft, onChange, onCreateMacro }: KindEditorProps) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dismissAll } = useBottomSheetModal();
   const macros = useAppSelector(selectMacros);
   if (macros.length === 0) {
-    return <EmptyLibrary kind="macro" />;
+    return <EmptyLibrary kind="macro" onAdd={onCreateMacro} />;
   }
+  const editMacro = (macroId: string) => {
+    dismissAll();
+    navigation.navigate('MacroEditor', { macroId });
+  };
   return (
     <ChoiceList
       placeholder={t('actions.macro.search')}
@@ -18,6 +28,18 @@ const MacroList = ({ draft, onChange }: EditorProps) => {
         action: { kind: 'macro', payload: { macroId: id } },
         subtitle: '',
       }))}
+      header={
+        <ChipGroup>
+          <Chip label={t('actions.macro.open')} onPress={onCreateMacro} />
+          {draft?.kind === 'macro' &&
+            macros.some(({ id }) => id === draft.payload.macroId) && (
+              <Chip
+                label={t('actions.macro.edit')}
+                onPress={() => editMacro(draft.payload.macroId)}
+              />
+            )}
+        </ChipGroup>
+      }
       draft={draft}
       onChange={onChange}
     />

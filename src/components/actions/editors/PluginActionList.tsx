@@ -1,3 +1,5 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectPlugins } from '../../../store/plugins/selectors';
@@ -8,6 +10,8 @@ import type { Choice, EditorProps } from './types';
 
 const PluginActionList = ({ usage, draft, onChange }: EditorProps) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dismissAll } = useBottomSheetModal();
   const plugins = useAppSelector(selectPlugins);
   const choices = plugins
     .flatMap(({ id: pluginId, actions }) =>
@@ -18,8 +22,12 @@ const PluginActionList = ({ usage, draft, onChange }: EditorProps) => {
       ),
     )
     .filter(({ action }) => isActionSuitable(action, usage, plugins));
+  const openPlugins = () => {
+    dismissAll();
+    navigation.navigate('Plugins');
+  };
   if (choices.length === 0) {
-    return <EmptyLibrary kind="plugin" />;
+    return <EmptyLibrary kind="plugin" onAdd={openPlugins} />;
   }
   return (
     <ChoiceList

@@ -16,10 +16,10 @@ import PresetList from './PresetList';
 import SceneEditor from './SceneEditor';
 import ScrollEditor from './ScrollEditor';
 import ShortcutEditor from './ShortcutEditor';
-import type { EditorProps } from './types';
+import type { KindEditorProps } from './types';
 
 interface KindEditor {
-  Editor: ComponentType<EditorProps>;
+  Editor: ComponentType<KindEditorProps>;
   /** The size of the sheet. A `full` editor scrolls itself. */
   size: 'content' | 'full';
 }

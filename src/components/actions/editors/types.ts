@@ -9,6 +9,11 @@ export interface EditorProps {
   onChange(draft: Action | null): void;
 }
 
+/** What the form passes to the outermost editor of a kind. */
+export interface KindEditorProps extends EditorProps {
+  onCreateMacro(): void;
+}
+
 export interface Choice {
   action: Action;
   /** Replaces the action's own detail line. Empty removes it. */
