@@ -33,6 +33,18 @@ test.describe('editing a user layout', () => {
     });
   });
 
+  test("saving stores a toggle's label as its name", async ({
+    screens,
+    picker,
+    saveEditor,
+  }) => {
+    await screens.inspectControl('Copy');
+    await picker.selectTab('Toggle');
+    await screens.closeSheetWith('Done');
+    const { controls } = await saveEditor(LAYOUT);
+    expect(controls[0].toggleName).toBe('Copy');
+  });
+
   test('a range accepts decimal commas', async ({ screens, saveEditor }) => {
     await screens.inspectControl('Level');
     await screens.getField('Step').fill('0,5');
@@ -232,4 +244,11 @@ test.describe('a layout from menus', () => {
     await expect(page.getByText('Reconnecting…')).toBeAttached();
     await expect(screens.getItem('Jot')).toBeVisible();
   });
+});
+
+test('a full grid offers another row', async ({ app, screens }) => {
+  await app.launchPaired();
+  await screens.openEditor();
+  await screens.getButton('Add a row').click();
+  await expect(screens.getFreeCell(5, 1)).toBeVisible();
 });

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Sheet from '../../components/Sheet';
-import Text from '../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../constants/design';
+import CanvasHint from './CanvasHint';
 import ControlInspector from './ControlInspector';
 import LayoutInspector from './LayoutInspector';
 import SelectionBar from './SelectionBar';
@@ -26,9 +26,7 @@ const InspectorBar = ({ editor }: InspectorBarProps) => {
           onEdit={() => editor.inspectControl(control.id)}
         />
       ) : (
-        <Text variant="caption" tone="secondary" style={styles.hint}>
-          {t('layoutEditor.hint')}
-        </Text>
+        <CanvasHint editor={editor} />
       )}
       <Sheet
         isOpen={editor.isInspectorOpen}
@@ -54,7 +52,6 @@ const InspectorBar = ({ editor }: InspectorBarProps) => {
 
 const styles = StyleSheet.create({
   bar: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  hint: { textAlign: 'center' },
 });
 
 export default InspectorBar;

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import SidePane from '../../components/SidePane';
-import Text from '../../components/Text';
+import CanvasHint from './CanvasHint';
 import ControlInspector from './ControlInspector';
 import LayoutInspector from './LayoutInspector';
 import SelectionBar from './SelectionBar';
@@ -12,7 +11,6 @@ interface InspectorPaneProps {
 
 /** The inspector of a wide window, beside the canvas. */
 const InspectorPane = ({ editor }: InspectorPaneProps) => {
-  const { t } = useTranslation();
   const control = editor.selectedControl;
   return control ? (
     <SidePane key={control.id}>
@@ -21,9 +19,7 @@ const InspectorPane = ({ editor }: InspectorPaneProps) => {
     </SidePane>
   ) : (
     <SidePane>
-      <Text variant="caption" tone="secondary">
-        {t('layoutEditor.hint')}
-      </Text>
+      <CanvasHint editor={editor} />
       <LayoutInspector editor={editor} />
     </SidePane>
   );
