@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { MUTE_VERBS } from '../../constants/voiceLexicons';
 import type { Control } from '../../types/layout';
 import type { SpokenCommand } from '../../types/voiceCommand';
 import { resolveSceneName } from '../../utils/scenes';
@@ -50,6 +51,33 @@ export const selectKeyCommands = createSelector(
       })),
 );
 
+const MEETING_MUTE_COMMANDS = MUTE_VERBS.map(
+  ({ mute }): SpokenCommand => ({
+    kind: 'action',
+    name: mute,
+    action: {
+      kind: 'appCommand',
+      payload: { app: 'zoom', command: 'toggleMute' },
+    },
+  }),
+);
+
+/** In a meeting, "mute" means the microphone on any layout, so it has priority over a volume key. */
+const selectKeyAndMeetingCommands = createSelector(
+  [
+    selectKeyCommands,
+    (state: RootState) => selectStateValue(state, 'zoom.inMeeting'),
+  ],
+  (keys, isInMeeting) =>
+    isInMeeting
+      ? [
+          ...keys.filter(({ control }) => control.action?.kind !== 'volume'),
+          ...MEETING_MUTE_COMMANDS,
+          ...keys.filter(({ control }) => control.action?.kind === 'volume'),
+        ]
+      : keys,
+);
+
 export const selectMacroCommands = createSelector(
   [(state: RootState) => state.macros],
   (macros): SpokenCommand[] =>
@@ -88,7 +116,7 @@ function createIndexSelector(
 export const selectCommandIndex = createSelector(
   [
     createIndexSelector(selectPhraseCommands),
-    createIndexSelector(selectKeyCommands),
+    createIndexSelector(selectKeyAndMeetingCommands),
     createIndexSelector(selectMacroCommands),
   ],
   (phrases, keys, macros) => [...phrases, ...keys, ...macros],

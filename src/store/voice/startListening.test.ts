@@ -218,6 +218,27 @@ describe('a mute key', () => {
       expect(listActions()).toHaveLength(expectedCount);
     },
   );
+
+  test.each([
+    [true, 'appCommand'],
+    [false, 'volume'],
+  ])(
+    'for the volume, on "mute" while inMeeting is %s, gives the action kind %s',
+    async (isInMeeting, expectedKind) => {
+      showKey({
+        label: 'Mute',
+        action: { kind: 'volume', payload: { command: 'mute' } },
+      });
+      app.computer.sendMessage({
+        t: 'state',
+        values: { 'zoom.inMeeting': isInMeeting },
+      });
+
+      await speakPhrase('mute');
+
+      expect(listActions()).toMatchObject([{ kind: expectedKind }]);
+    },
+  );
 });
 
 describe('recording', () => {
