@@ -167,7 +167,7 @@ test.describe('a draft', () => {
   test('is removed by Discard', async ({ app, macros }) => {
     await macros.pressButtons('Back', 'Discard');
 
-    await expect(app.getButton('Create a macro')).toBeVisible();
+    await expect(app.getButton('New macro')).toBeVisible();
     await expect(app.getButton('Continue')).toBeHidden();
     await macros.openMacro('Export for web');
     await macros.expectSteps('first');

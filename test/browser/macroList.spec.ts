@@ -87,8 +87,8 @@ test.describe('with saved macros', () => {
     );
     await page.getByRole('button', { name: 'Ship' }).click();
     await macros.pressButtons('Edit');
-    await page.getByRole('button', { name: 'Deleted macro' }).click();
-    await macros.sheet.getByRole('button', { name: /^Macro/ }).click();
+    await page.getByRole('button', { name: 'Macro deleted' }).click();
+    await macros.sheet.getByRole('button', { name: 'Several steps' }).click();
 
     const picker = page.getByRole('dialog', { name: 'Macro' });
     await expect(picker).toContainText('Café order');
@@ -111,7 +111,7 @@ test.describe('without macros', () => {
   });
 
   test('Save asks a new macro for a name', async ({ app, macros }) => {
-    await macros.pressButtons('Create a macro');
+    await macros.pressButtons('New macro');
     await macros.addTextStep('hello');
     await macros.pressButtons('Save', 'Done');
     await expect(macros.sheet).toContainText('Enter a name.');

@@ -17,7 +17,7 @@ test('Test sends a new macro of a key, a pause and text in order', async ({
 }) => {
   await app.launchPaired();
   await macros.openList();
-  await macros.pressButtons('Create a macro', 'Keys', 'Command', 'S');
+  await macros.pressButtons('New macro', 'Keys', 'Command', 'S');
   await macros.closeSheet();
   await macros.pressButtons('Pause', '500 ms');
   await macros.closeSheet();
@@ -46,7 +46,7 @@ test('a conditional macro built from the palette follows the front app', async (
 }) => {
   await app.launchPaired();
   await macros.openList();
-  await macros.pressButtons('Create a macro', 'If', 'Choose an app');
+  await macros.pressButtons('New macro', 'If', 'Choose an app');
   await macros.sheet.getByRole('button', { name: 'Photoshop' }).click();
   await expect(macros.sheet).toHaveCount(1);
   await macros.closeSheet();
@@ -85,7 +85,7 @@ test("a toggle condition reads the deck's toggle key", async ({
   });
   await app.getButton('On air').tap();
   await macros.openList();
-  await macros.pressButtons('Create a macro', 'If');
+  await macros.pressButtons('New macro', 'If');
   await page.getByRole('radio', { name: 'A toggle is on' }).click();
   await macros.pressButtons('On air');
   await macros.closeSheet();
