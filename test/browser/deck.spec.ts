@@ -164,6 +164,34 @@ test('a scene key says how to connect OBS while it is unreachable', async ({
   await expect(page.getByRole('alert')).toContainText('WebSocket server');
 });
 
+test('a Zoom key outside a meeting says so', async ({
+  app,
+  page,
+  computer,
+}) => {
+  await computer.setFrontApp(APPS.zoom);
+  await app.launchPaired();
+  await app.getButton('Video').tap();
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'You are not in a Zoom meeting',
+  );
+});
+
+test('the connection dot is green in a theme with a red accent', async ({
+  app,
+  page,
+}) => {
+  await app.launchPaired({ settings: { themeId: 'paper' } });
+
+  const color = await page
+    .getByTestId('connection-dot')
+    .evaluate(dot => getComputedStyle(dot).backgroundColor);
+
+  const [red, green] = (color.match(/\d+/g) ?? []).map(Number);
+  expect(green).toBeGreaterThan(red);
+});
+
 test.describe('with Photoshop and OBS side by side', () => {
   test.use({ viewport: VIEWPORTS.tablet });
 
