@@ -4,8 +4,7 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import ConfirmSheet from './ConfirmSheet';
+import DiscardSheet from './DiscardSheet';
 
 interface DiscardGuardProps {
   /** After a save, render with false before navigating away. */
@@ -15,7 +14,6 @@ interface DiscardGuardProps {
 
 /** Asks before any navigation closes an editor that has unsaved changes. */
 const DiscardGuard = ({ hasUnsavedChanges, onDiscard }: DiscardGuardProps) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
     null,
@@ -33,12 +31,8 @@ const DiscardGuard = ({ hasUnsavedChanges, onDiscard }: DiscardGuardProps) => {
   };
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       isOpen={pendingAction !== null}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
       onConfirm={handleConfirm}
       onCancel={() => setPendingAction(null)}
     />

@@ -33,9 +33,8 @@ const MenuSheet = ({
   onClose,
   children,
 }: MenuSheetProps) => {
-  const { isTablet, isLandscape } = useWindowLayout();
   // A phone in landscape has the height for four rows.
-  const hasTwoColumns = isLandscape && !isTablet;
+  const hasTwoColumns = useWindowLayout().isPhoneLandscape;
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       {children}

@@ -1,4 +1,3 @@
-import { MAX_LABEL_LENGTH } from '../constants/limits';
 import type { Action, ActionSuggestion } from '../types/action';
 import type { Control } from '../types/layout';
 import { getModifierStroke, type ActionUsage } from './actionUsage';
@@ -40,9 +39,7 @@ export function applyAction(
     // A modifier has an effect only while it is held.
     ...(getModifierStroke(action) && { behavior: 'hold' }),
     action,
-    label: hasCustomLabel
-      ? control.label
-      : suggestion.label.slice(0, MAX_LABEL_LENGTH),
+    label: hasCustomLabel ? control.label : suggestion.label,
     icon: hasCustomIcon ? control.icon : suggestion.icon,
   };
 }

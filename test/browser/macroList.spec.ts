@@ -1,9 +1,13 @@
-import type { Action } from '../../src/types/action';
-import { buildControl, buildLayout, buildMacro } from '../builders';
+import {
+  buildControl,
+  buildLayout,
+  buildMacro,
+  buildMacroAction,
+} from '../builders';
 import { expect, test } from '../harness/macroFixtures';
 import { APPS } from '../harness/StandInComputer';
 
-const MACRO_ACTION: Action = { kind: 'macro', payload: { macroId: 'macro-1' } };
+const MACRO_ACTION = buildMacroAction();
 
 test.describe('with saved macros', () => {
   test.beforeEach(async ({ app, macros }) => {

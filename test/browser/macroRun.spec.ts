@@ -1,4 +1,9 @@
-import { buildControl, buildLayout, buildMacro } from '../builders';
+import {
+  buildControl,
+  buildLayout,
+  buildMacro,
+  buildMacroAction,
+} from '../builders';
 import { expect, test } from '../harness/macroFixtures';
 import { APPS } from '../harness/StandInComputer';
 import { buildExportSteps, buildPauseStep, buildTextStep } from '../macroSteps';
@@ -202,7 +207,7 @@ test('a paused macro ignores a second tap and does not delay a scene key', async
   const controls = [
     buildControl({
       label: 'Intro',
-      action: { kind: 'macro', payload: { macroId: 'macro-1' } },
+      action: buildMacroAction(),
     }),
     buildControl({
       id: 'control-2',

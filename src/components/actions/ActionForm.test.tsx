@@ -25,14 +25,14 @@ async function renderVolumeKnobForm(actionKinds: string[]) {
   return app;
 }
 
-it('says that the computer lacks a kind, and still lets it be used', async () => {
+test('says that the computer lacks a kind, and still lets it be used', async () => {
   await renderVolumeKnobForm(['shortcut']);
   expect(screen.getByText(/Desk PC cannot do this/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Try it' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Use this' })).toBeEnabled();
 });
 
-it('tries the volume with one step instead of an absolute level', async () => {
+test('tries the volume with one step instead of an absolute level', async () => {
   const { computer } = await renderVolumeKnobForm(['volume']);
   fireEvent.press(screen.getByRole('button', { name: 'Try it' }));
   expect(computer.listMessages('action')).toMatchObject([{ delta: 1 }]);

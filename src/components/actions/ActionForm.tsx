@@ -6,6 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeFailure } from '../../i18n/describeFailure';
 import { selectWelcome } from '../../store/connection/selectors';
 import type { Action, ActionKind, ActionSuggestion } from '../../types/action';
@@ -18,7 +19,6 @@ import { suggestControl } from './suggestControl';
 import { useActionTrial } from './useActionTrial';
 import { useDescriptionContext } from './useDescriptionContext';
 import { useIsKindSupported } from './useIsKindSupported';
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface ActionFormProps {
   kind: ActionKind;
@@ -50,14 +50,18 @@ const ActionForm = ({
   const trial = useActionTrial(draft, bundleId);
   const { Editor, size } = KIND_EDITORS[kind];
   const isFull = size === 'full';
-  const isShortWindow = useIsShortWindow();
-  const ButtonGroup = isShortWindow ? Fragment : ButtonRow;
+  const { isPhoneLandscape } = useWindowLayout();
+  const ButtonGroup = isPhoneLandscape ? Fragment : ButtonRow;
 
   return (
     <View
-      style={[styles.stack, isFull && styles.fill, isShortWindow && styles.row]}
+      style={[
+        styles.stack,
+        isFull && styles.fill,
+        isPhoneLandscape && styles.row,
+      ]}
     >
-      <View style={[styles.stack, (isFull || isShortWindow) && styles.fill]}>
+      <View style={[styles.stack, (isFull || isPhoneLandscape) && styles.fill]}>
         {!isSupported && (
           <Notice
             message={t('actions.unsupported', { computer: computerName })}
@@ -74,7 +78,7 @@ const ActionForm = ({
       <View
         style={[
           styles.stack,
-          isShortWindow ? styles.sideColumn : styles.footer,
+          isPhoneLandscape ? styles.sideColumn : styles.footer,
         ]}
       >
         {trial.result?.ok === true && (

@@ -18,7 +18,7 @@ const CONTEXT = {
   scenes: ['Camera'],
 };
 
-it.each<[Action, string]>([
+test.each<[Action, string]>([
   [{ kind: 'menu', payload: { path: ['File', 'Export...'] } }, 'Export'],
   [
     { kind: 'launch', payload: { url: 'https://www.example.com/a' } },
@@ -36,7 +36,7 @@ it.each<[Action, string]>([
   expect(suggestControl(action, CONTEXT).label).toBe(expected);
 });
 
-it('shortens a long label without splitting a character', () => {
+test('shortens a long label without splitting a character', () => {
   const prefix = 'a'.repeat(39);
   const { label } = suggestControl(
     { kind: 'clickText', payload: { text: `${prefix}😀` } },
@@ -45,7 +45,7 @@ it('shortens a long label without splitting a character', () => {
   expect(label).toBe(prefix);
 });
 
-it('suggests the name, icon and range of a plugin action', () => {
+test('suggests the name, icon and range of a plugin action', () => {
   const payload = { pluginId: 'lamp', actionId: 'brightness' };
   expect(suggestControl({ kind: 'plugin', payload }, CONTEXT)).toEqual({
     label: 'Brightness',
@@ -54,7 +54,7 @@ it('suggests the name, icon and range of a plugin action', () => {
   });
 });
 
-it('suggests only icons that a control can display', () => {
+test('suggests only icons that a control can display', () => {
   const iconNames = [
     ...Object.values(KIND_APPEARANCES).map(({ iconName }) => iconName),
     ...[

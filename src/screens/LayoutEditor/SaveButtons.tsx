@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import DiscardGuard from '../../components/DiscardGuard';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import { useToast } from '../../hooks/useToast';
 import { commitLayout } from '../../store/layouts/thunks';
 import { storeToggleName } from '../../utils/toggles';
@@ -23,14 +23,8 @@ const SaveButtons = ({ editor, isNew }: SaveButtonsProps) => {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const [isSaved, setIsSaved] = useState(false);
+  const [isSaved, closeAfterSave] = useCloseAfterSave();
   const { layout, invalidControl, isChanged } = editor;
-
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
 
   const handleSave = () => {
     const name = layout.name.trim();
@@ -49,7 +43,7 @@ const SaveButtons = ({ editor, isNew }: SaveButtonsProps) => {
         dispatch(commitLayout({ ...layout, name, controls }));
       }
       showToast(null);
-      setIsSaved(true);
+      closeAfterSave();
     }
   };
 

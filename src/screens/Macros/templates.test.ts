@@ -3,14 +3,14 @@ import { listMacroProblems } from '../../utils/macroValidation';
 import { listTemplates } from './templates';
 
 describe('listTemplates', () => {
-  it.each(listTemplates(i18n.t, []))(
+  test.each(listTemplates(i18n.t, []))(
     'offers $id ready to save',
     ({ steps }) => {
       expect(listMacroProblems(steps)).toEqual([]);
     },
   );
 
-  it('goes live with a command that cannot end a running stream', () => {
+  test('goes live with a command that cannot end a running stream', () => {
     const template = listTemplates(i18n.t, []).find(
       ({ id }) => id === 'goLive',
     );
@@ -20,7 +20,7 @@ describe('listTemplates', () => {
     });
   });
 
-  it("switches to the user's first scene before going live", () => {
+  test("switches to the user's first scene before going live", () => {
     const template = listTemplates(i18n.t, ['Intro', 'Camera']).find(
       ({ id }) => id === 'goLive',
     );

@@ -5,18 +5,19 @@ import ActionPickerSheet from '../../components/actions/ActionPickerSheet';
 import ActionRow from '../../components/actions/ActionRow';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
-import ConfirmSheet from '../../components/ConfirmSheet';
+import DiscardSheet from '../../components/DiscardSheet';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useToast } from '../../hooks/useToast';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { getCurrentVocabulary } from '../../i18n/getCurrentVocabulary';
 import { selectVoiceCommands } from '../../store/voice/selectors';
 import { deleteVoiceCommand, saveVoiceCommand } from '../../store/voice/slice';
 import type { VoiceCommand } from '../../types/voiceCommand';
+import { collapseWhiteSpace } from '../../utils/text';
 import {
   validateDraft,
   type CommandDraft,
@@ -31,7 +32,7 @@ interface CommandEditorProps {
 const CommandEditor = ({ original }: CommandEditorProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   // The picker can open another screen. The form returns with its draft afterwards.
   const isScreenFocused = useIsFocused();
   const commands = useAppSelector(selectVoiceCommands);
@@ -56,7 +57,7 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
       dispatch(
         saveVoiceCommand({
           id: draft.id,
-          phrase: draft.phrase.replace(/\s+/g, ' ').trim(),
+          phrase: collapseWhiteSpace(draft.phrase),
           action: draft.action,
         }),
       );
@@ -67,13 +68,9 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
   const handleDelete = (command: VoiceCommand) => {
     dispatch(deleteVoiceCommand(command.id));
     setStep('closed');
-    showToast({
-      message: t('common.deleted', { name: command.phrase }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => dispatch(saveVoiceCommand(command)),
-      },
-    });
+    showUndoToast(t('common.deleted', { name: command.phrase }), () =>
+      dispatch(saveVoiceCommand(command)),
+    );
   };
 
   const handleClose = () =>
@@ -136,12 +133,8 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
         onSelect={action => applyChange({ action })}
         onClose={() => setStep('form')}
       />
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={step === 'discard'}
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
         onConfirm={() => setStep('closed')}
         onCancel={() => setStep('form')}
       />

@@ -21,7 +21,7 @@ interface ConnectionSliceState extends Reports {
   state: ConnectionState;
   isAppInForeground: boolean;
   isOnWifi: boolean;
-  // The following outlast a disconnection, so that the greyed deck keeps its layout and labels.
+  // The following outlast a disconnection, so that the disabled deck keeps its layout and labels.
   frontApp: ComputerApp | null;
   scenes: string[];
   /** Data URIs by bundle id. */
