@@ -4,7 +4,7 @@ import type { Services } from '../src/services/services';
 import { saveSessionToken } from '../src/services/sessionToken';
 import { encodeRecord } from '../src/store/persistence/recordFormat';
 import { EntitlementSchema, type Entitlement } from '../src/types/entitlement';
-import { calculatePlan } from '../src/utils/entitlement';
+import { calculatePlan } from '../src/utils/account/entitlement';
 import { FakePushService } from './fakes/push';
 import { API_BASE_URL, ScriptedServer } from './fakes/ScriptedServer';
 import { createMemorySecrets, createMemoryStorage } from './fakes/storage';

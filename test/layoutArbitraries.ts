@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../src/constants/limits';
 import type { Layout } from '../src/types/layout';
-import { placeControl } from '../src/utils/layoutEdits';
+import { placeControl } from '../src/utils/layouts/layoutEdits';
 import { buildControl, buildLayout } from './builders';
 
 export const gridSizeArbitrary = fc.record({

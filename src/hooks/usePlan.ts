@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../constants/time';
 import { selectEntitlement } from '../store/account/selectors';
-import { calculatePlan, type Plan } from '../utils/entitlement';
+import { calculatePlan, type Plan } from '../utils/account/entitlement';
 import { useAppSelector } from './useAppSelector';
 import { useNow } from './useNow';
 

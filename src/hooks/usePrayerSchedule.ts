@@ -8,7 +8,7 @@ import {
 import {
   calculatePrayerSchedule,
   type PrayerSchedule,
-} from '../utils/prayerTimes';
+} from '../utils/widgets/prayerTimes';
 import { useAppSelector } from './useAppSelector';
 import { useNow } from './useNow';
 import { useTimeFormat } from './useTimeFormat';

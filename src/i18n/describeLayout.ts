@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Layout } from '../types/layout';
-import { listAssignedApps } from '../utils/layoutApps';
+import { listAssignedApps } from '../utils/layouts/layoutApps';
 
 export function formatNameList(t: TFunction, names: readonly string[]): string {
   return names.join(`${t('layouts.usage.separator')} `);

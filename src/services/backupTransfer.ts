@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import type { BackupContent, Snapshot } from '../types/backup';
 import type { Result } from '../types/result';
-import { BackupDecoder, countItems, encodeBackup } from '../utils/backupFormat';
+import {
+  BackupDecoder,
+  countItems,
+  encodeBackup,
+} from '../utils/backup/backupFormat';
 import type { Link } from './link/Link';
 
 /** Sends one chunk at a time, so that a key press never waits behind more than one. */

@@ -4,10 +4,10 @@ import * as v from 'valibot';
 import { listCoveredCells } from '../../test/layoutArbitraries';
 import { CONTROL_ICONS } from '../constants/controlIcons';
 import { LayoutSchema, type Layout } from '../types/layout';
-import { getValueRange, isActionSuitable } from '../utils/actionUsage';
-import { getActionUsage } from '../utils/controlEdits';
-import { findCompetingLayouts } from '../utils/layoutApps';
-import { parseShortcut } from '../utils/shortcut';
+import { getValueRange, isActionSuitable } from '../utils/actions/actionUsage';
+import { getActionUsage } from '../utils/layouts/controlEdits';
+import { findCompetingLayouts } from '../utils/layouts/layoutApps';
+import { parseShortcut } from '../utils/actions/shortcut';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const LAYOUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets/layouts');

@@ -3,7 +3,10 @@ import { diskAssets } from '../../test/fakes/assets';
 import { THEME_FONT_NAMES } from '../constants/fonts';
 import { THEME_FAMILIES, ThemeSchema, type Theme } from '../types/theme';
 import { isDarkColor, parseChannels } from '../utils/color';
-import { checkKeyContrast, FOREGROUND_ROLES } from '../utils/themeContrast';
+import {
+  checkKeyContrast,
+  FOREGROUND_ROLES,
+} from '../utils/themes/themeContrast';
 import { loadBuiltIns } from './builtIns';
 
 /** In 8-bit levels, over the nine channels of the background, the key and the accent. */

@@ -17,7 +17,7 @@ import {
   mixColors,
   selectContrastingColor,
 } from './color';
-import { deriveDeckTokens, type DeckTokens } from './deckTokens';
+import { deriveDeckTokens, type DeckTokens } from './themes/deckTokens';
 
 export type ToneName = Tint | 'accent' | 'danger' | 'warning' | 'neutral';
 

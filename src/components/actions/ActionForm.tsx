@@ -10,7 +10,10 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeFailure } from '../../i18n/describeFailure';
 import { selectWelcome } from '../../store/connection/selectors';
 import type { Action, ActionKind, ActionSuggestion } from '../../types/action';
-import { isActionSuitable, type ActionUsage } from '../../utils/actionUsage';
+import {
+  isActionSuitable,
+  type ActionUsage,
+} from '../../utils/actions/actionUsage';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Notice from '../Notice';

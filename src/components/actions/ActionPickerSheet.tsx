@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/design';
 import type { Action, ActionKind, ActionSuggestion } from '../../types/action';
-import { KINDS_BY_USAGE, type ActionUsage } from '../../utils/actionUsage';
+import {
+  KINDS_BY_USAGE,
+  type ActionUsage,
+} from '../../utils/actions/actionUsage';
 import Sheet from '../Sheet';
 import ActionForm from './ActionForm';
 import { KIND_EDITORS } from './editors';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ComputerApp } from '../../types/query';
-import { matchBundleId } from '../../utils/layoutSelection';
+import { matchBundleId } from '../../utils/layouts/layoutSelection';
 import { filterByQuery } from '../../utils/text';
 import ListRow from '../ListRow';
 import AppTile from './AppTile';

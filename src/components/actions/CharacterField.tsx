@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { parseShortcut } from '../../utils/shortcut';
+import { parseShortcut } from '../../utils/actions/shortcut';
 import TextField from '../TextField';
 
 interface CharacterFieldProps {

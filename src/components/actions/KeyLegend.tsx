@@ -7,7 +7,7 @@ import SunDim from 'lucide-react-native/icons/sun-dim';
 import Volume1 from 'lucide-react-native/icons/volume-1';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { formatKey } from '../../utils/shortcut';
+import { formatKey } from '../../utils/actions/shortcut';
 import Icon from '../Icon';
 import Text from '../Text';
 

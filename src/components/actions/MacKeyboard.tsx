@@ -9,7 +9,7 @@ import {
   listStrokeKeys,
   toggleStrokeKey,
   type Stroke,
-} from '../../utils/shortcut';
+} from '../../utils/actions/shortcut';
 import LeftToRight from '../LeftToRight';
 import SegmentedControl from '../SegmentedControl';
 import CharacterField from './CharacterField';

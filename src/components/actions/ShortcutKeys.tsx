@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useTokens } from '../../hooks/useTokens';
-import { listStrokeKeys, parseShortcut } from '../../utils/shortcut';
+import { listStrokeKeys, parseShortcut } from '../../utils/actions/shortcut';
 import LeftToRight from '../LeftToRight';
 import Text from '../Text';
 import { describeStroke } from './describeKeys';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Text } from 'react-native';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderInApp } from '../../../test/renderInApp';
-import { parseShortcut } from '../../utils/shortcut';
+import { parseShortcut } from '../../utils/actions/shortcut';
 import {
   COMPACT_PAGES,
   FULL_KEYBOARD,

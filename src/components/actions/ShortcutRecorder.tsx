@@ -10,7 +10,7 @@ import {
   parseShortcut,
   serializeShortcut,
   type Stroke,
-} from '../../utils/shortcut';
+} from '../../utils/actions/shortcut';
 import IconButton from '../IconButton';
 import MacKeyboard from './MacKeyboard';
 import StrokeSlot from './StrokeSlot';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { serializeShortcut, type Stroke } from '../../utils/shortcut';
+import { serializeShortcut, type Stroke } from '../../utils/actions/shortcut';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import { describeStroke } from './describeKeys';

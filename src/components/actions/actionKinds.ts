@@ -14,7 +14,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { Action, ActionKind } from '../../types/action';
 import type { Tint } from '../../types/layout';
 import type { Plugin } from '../../types/plugin';
-import { findPluginAction } from '../../utils/plugin';
+import { findPluginAction } from '../../utils/actions/plugin';
 
 interface KindAppearance {
   icon: LucideIcon;

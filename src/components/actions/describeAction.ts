@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import type { Action, ActionOfKind } from '../../types/action';
 import type { Macro } from '../../types/macro';
 import type { Plugin } from '../../types/plugin';
-import { getModifierStroke } from '../../utils/actionUsage';
-import { formatMenuPath } from '../../utils/menuPath';
-import { findPluginAction } from '../../utils/plugin';
-import { formatShortcut } from '../../utils/shortcut';
+import { getModifierStroke } from '../../utils/actions/actionUsage';
+import { formatMenuPath } from '../../utils/actions/menuPath';
+import { findPluginAction } from '../../utils/actions/plugin';
+import { formatShortcut } from '../../utils/actions/shortcut';
 import { describeStroke } from './describeKeys';
 import { DEFAULT_SCROLL_AMOUNT } from './presetActions';
 

@@ -4,7 +4,7 @@ import {
   isSpecialKey,
   listStrokeKeys,
   type Stroke,
-} from '../../utils/shortcut';
+} from '../../utils/actions/shortcut';
 
 /** Returns the name that a screen reader speaks for a modifier or key. */
 export function describeKeyName(t: TFunction, name: string): string {

@@ -1,6 +1,6 @@
 import { MAX_LABEL_LENGTH } from '../../constants/limits';
 import type { Action, ActionSuggestion } from '../../types/action';
-import { getValueRange } from '../../utils/actionUsage';
+import { getValueRange } from '../../utils/actions/actionUsage';
 import { truncateText } from '../../utils/text';
 import { getActionIconName } from './actionKinds';
 import { describeAction, type DescriptionContext } from './describeAction';

@@ -7,7 +7,7 @@ import { selectPlugins } from '../../store/plugins/selectors';
 import type { Action } from '../../types/action';
 import type { Plugin } from '../../types/plugin';
 import type { Result } from '../../types/result';
-import { getActionInput, getValueRange } from '../../utils/actionUsage';
+import { getActionInput, getValueRange } from '../../utils/actions/actionUsage';
 
 interface ActionTrial {
   isRunning: boolean;

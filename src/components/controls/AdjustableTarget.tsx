@@ -3,7 +3,7 @@ import type { AccessibilityActionEvent } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { ManualGesture } from 'react-native-gesture-handler';
 import { scheduleOnUI } from 'react-native-worklets';
-import { formatStep } from '../../utils/stepScale';
+import { formatStep } from '../../utils/deck/stepScale';
 import type { ControlProps } from './controlProps';
 import PanelHighlight from './PanelHighlight';
 import { getUnitSuffix } from './readoutFormat';

@@ -4,7 +4,7 @@ import type { Control, Layout } from '../../types/layout';
 import {
   calculateControlFrame,
   calculateGridGeometry,
-} from '../../utils/gridGeometry';
+} from '../../utils/deck/gridGeometry';
 import LeftToRight from '../LeftToRight';
 import type { ControlProps } from './controlProps';
 import ControlView from './ControlView';

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { useTokens } from '../../hooks/useTokens';
-import { LINE_HEIGHT_RATIO } from '../../utils/controlMetrics';
+import { LINE_HEIGHT_RATIO } from '../../utils/deck/controlMetrics';
 
 interface ControlTextProps {
   color: string;

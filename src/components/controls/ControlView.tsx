@@ -1,14 +1,14 @@
 import { memo, type ComponentType } from 'react';
 import type { ControlType } from '../../types/layout';
 import type { ControlProps } from './controlProps';
-import KeyControl from './KeyControl';
-import KnobControl from './KnobControl';
-import PadControl from './PadControl';
-import PadFace from './PadFace';
-import SliderControl from './SliderControl';
-import StaticKey from './StaticKey';
-import StaticKnob from './StaticKnob';
-import StaticSlider from './StaticSlider';
+import KeyControl from './key/KeyControl';
+import KnobControl from './knob/KnobControl';
+import PadControl from './pad/PadControl';
+import PadFace from './pad/PadFace';
+import SliderControl from './slider/SliderControl';
+import StaticKey from './key/StaticKey';
+import StaticKnob from './knob/StaticKnob';
+import StaticSlider from './slider/StaticSlider';
 import WidgetControl from './WidgetControl';
 
 type Components = Record<ControlType, ComponentType<ControlProps>>;

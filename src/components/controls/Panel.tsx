@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTokens } from '../../hooks/useTokens';
-import { calculateCornerRadius } from '../../utils/controlMetrics';
+import { calculateCornerRadius } from '../../utils/deck/controlMetrics';
 import LeftToRight from '../LeftToRight';
 import { getCellSide, type ControlFrameProps } from './controlProps';
 import Sheen from './Sheen';

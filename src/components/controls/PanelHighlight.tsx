@@ -4,7 +4,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useTokens } from '../../hooks/useTokens';
-import { calculateCornerRadius } from '../../utils/controlMetrics';
+import { calculateCornerRadius } from '../../utils/deck/controlMetrics';
 import { getCellSide, type ControlFrameProps } from './controlProps';
 import { createFade, GLOW_FADE_MS } from './motion';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTokens } from '../../hooks/useTokens';
-import { fitFontSize } from '../../utils/controlMetrics';
+import { fitFontSize } from '../../utils/deck/controlMetrics';
 import type { ControlFrameProps } from './controlProps';
 import ControlText from './ControlText';
 import { calculatePanelLayout } from './panelLayout';

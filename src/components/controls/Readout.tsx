@@ -5,7 +5,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import { useTokens } from '../../hooks/useTokens';
-import { formatStep } from '../../utils/stepScale';
+import { formatStep } from '../../utils/deck/stepScale';
 import { createFade, READOUT_FADE_MS } from './motion';
 import type { Stepper } from './useStepper';
 

@@ -3,7 +3,7 @@ import {
   calculateLabelSize,
   LINE_HEIGHT_RATIO,
   MIN_DETAILED_SIDE,
-} from '../../utils/controlMetrics';
+} from '../../utils/deck/controlMetrics';
 import { clamp } from '../../utils/number';
 import { getCellSide, type ControlFrameProps } from './controlProps';
 

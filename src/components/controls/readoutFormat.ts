@@ -1,6 +1,6 @@
 import type { Control } from '../../types/layout';
-import { isPercentageAction } from '../../utils/stateKeys';
-import { formatStep, type StepScale } from '../../utils/stepScale';
+import { isPercentageAction } from '../../utils/actions/stateKeys';
+import { formatStep, type StepScale } from '../../utils/deck/stepScale';
 
 /** Where a bounded control rests in a preview, as a fraction of its range. */
 const PREVIEW_RATIO = 0.65;

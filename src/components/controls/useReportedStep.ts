@@ -4,7 +4,10 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { selectStateValue } from '../../store/connection/selectors';
 import { observeState } from '../../store/observeState';
 import type { RootState } from '../../store/types';
-import { findNearestStepIndex, type StepScale } from '../../utils/stepScale';
+import {
+  findNearestStepIndex,
+  type StepScale,
+} from '../../utils/deck/stepScale';
 
 /** For this long after a drag, a report can still describe an earlier part of that drag. */
 export const SETTLE_DURATION_MS = 1500;

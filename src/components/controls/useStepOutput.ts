@@ -3,8 +3,8 @@ import { useStore } from 'react-redux';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import type { RootState } from '../../store/types';
-import type { StepBatch } from '../../utils/steps';
-import { getStepValue } from '../../utils/stepScale';
+import type { StepBatch } from '../../utils/deck/steps';
+import { getStepValue } from '../../utils/deck/stepScale';
 import type { ControlProps } from './controlProps';
 import { useDragSession } from './useDragSession';
 import {

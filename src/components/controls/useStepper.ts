@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { getStateKey } from '../../utils/stateKeys';
+import { getStateKey } from '../../utils/actions/stateKeys';
 import {
   advanceSteps,
   createStepBatch,
   mergeStepBatches,
-} from '../../utils/steps';
+} from '../../utils/deck/steps';
 import {
   createStepScale,
   findNearestStepIndex,
   type StepScale,
-} from '../../utils/stepScale';
+} from '../../utils/deck/stepScale';
 import type { ControlProps } from './controlProps';
 import { createPulse } from './motion';
 import { getPreviewStepIndex } from './readoutFormat';

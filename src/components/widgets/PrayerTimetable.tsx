@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACING } from '../../constants/design';
 import type { TimeFormat } from '../../i18n/timeFormat';
 import { applyAlpha } from '../../utils/color';
-import type { PrayerSchedule } from '../../utils/prayerTimes';
+import type { PrayerSchedule } from '../../utils/widgets/prayerTimes';
 import type { WidgetColors } from './widgetColors';
 import WidgetText, { WidgetScaleContext } from './WidgetText';
 

@@ -15,7 +15,10 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getAdProvider } from '../../services/commerce';
 import { selectEntitlement } from '../../store/account/selectors';
-import { calculatePlan, calculateTrialDaysLeft } from '../../utils/entitlement';
+import {
+  calculatePlan,
+  calculateTrialDaysLeft,
+} from '../../utils/account/entitlement';
 import DeckPreview from './DeckPreview';
 import ProStatus from './ProStatus';
 import TrialMeter from './TrialMeter';

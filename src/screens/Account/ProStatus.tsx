@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Text from '../../components/Text';
 import { VERIFICATION_INTERVAL_MS } from '../../constants/entitlement';
 import { useElapsedLabel } from '../../hooks/useElapsedLabel';
-import { calculateProExpiry } from '../../utils/entitlement';
+import { calculateProExpiry } from '../../utils/account/entitlement';
 
 interface ProStatusProps {
   lastVerified: string;

@@ -7,7 +7,7 @@ import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import { describeFailure } from '../../i18n/describeFailure';
 import type { Snapshot } from '../../types/backup';
-import { hasItems } from '../../utils/backupFormat';
+import { hasItems } from '../../utils/backup/backupFormat';
 import CountTiles from './CountTiles';
 import type { Restore } from './useRestore';
 import { useSnapshotTime } from './useSnapshotTime';

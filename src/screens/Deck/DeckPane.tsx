@@ -11,7 +11,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { selectIsConnected } from '../../store/connection/selectors';
 import { focusPane } from '../../store/deck/slice';
-import type { VisiblePane } from '../../utils/panes';
+import type { VisiblePane } from '../../utils/deck/panes';
 import PaneTab from './PaneTab';
 import { usePaneCommands } from './useDeckCommands';
 

@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectFocusedPane } from '../../store/deck/selectors';
-import { getTitleApp, type VisiblePane } from '../../utils/panes';
+import { getTitleApp, type VisiblePane } from '../../utils/deck/panes';
 import CommandButton from './CommandButton';
 import { usePaneCommands } from './useDeckCommands';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../constants/time';
 import { useNow } from '../../hooks/useNow';
-import { formatStreamDuration } from '../../utils/streamDuration';
+import { formatStreamDuration } from '../../utils/deck/streamDuration';
 import HeaderText from './HeaderText';
 
 interface StreamDurationProps {

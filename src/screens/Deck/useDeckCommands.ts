@@ -17,7 +17,7 @@ import {
   selectIsSplit,
 } from '../../store/deck/selectors';
 import { togglePin, toggleSplit } from '../../store/deck/slice';
-import { getTitleApp, type VisiblePane } from '../../utils/panes';
+import { getTitleApp, type VisiblePane } from '../../utils/deck/panes';
 
 /** A command appears as a button, or as a menu item where the toolbar is collapsed. */
 export interface DeckCommand extends MenuSheetItem {

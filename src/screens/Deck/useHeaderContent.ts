@@ -3,7 +3,7 @@ import { selectActiveComputer } from '../../store/computers/selectors';
 import { selectStateValue } from '../../store/connection/selectors';
 import { selectFocusedPane, selectIsSplit } from '../../store/deck/selectors';
 import type { RootState } from '../../store/types';
-import { getTitleApp } from '../../utils/panes';
+import { getTitleApp } from '../../utils/deck/panes';
 import { usePaneCommands } from './useDeckCommands';
 
 function selectStreamStartMs(state: RootState): number | null {

@@ -17,11 +17,11 @@ import {
   assignApp,
   listAssignedApps,
   unassignApps,
-} from '../../utils/layoutApps';
+} from '../../utils/layouts/layoutApps';
 import {
   FALLBACK_PATTERN,
   isFallbackLayout,
-} from '../../utils/layoutSelection';
+} from '../../utils/layouts/layoutSelection';
 
 interface AppsFieldProps {
   layout: Layout;

@@ -3,7 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Icon from '../../components/Icon';
 import { useTokens } from '../../hooks/useTokens';
 import { applyAlpha } from '../../utils/color';
-import type { Frame } from '../../utils/gridGeometry';
+import type { Frame } from '../../utils/deck/gridGeometry';
 
 interface AreaOutlineProps extends Frame {
   status: 'selected' | 'accepted' | 'refused';

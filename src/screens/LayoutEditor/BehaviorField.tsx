@@ -6,7 +6,7 @@ import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectPlugins } from '../../store/plugins/selectors';
 import { KEY_BEHAVIORS } from '../../types/layout';
-import { isActionSuitable } from '../../utils/actionUsage';
+import { isActionSuitable } from '../../utils/actions/actionUsage';
 import type { ControlFieldProps } from './controlFieldProps';
 import DraftTextField from './DraftTextField';
 

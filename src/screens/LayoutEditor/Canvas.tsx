@@ -9,8 +9,8 @@ import type { Cell } from '../../types/layout';
 import {
   areCellsTouchable,
   calculateEnlargedSize,
-} from '../../utils/canvasGeometry';
-import { calculateGridGeometry } from '../../utils/gridGeometry';
+} from '../../utils/layouts/canvasGeometry';
+import { calculateGridGeometry } from '../../utils/deck/gridGeometry';
 import AddControlSheet from './AddControlSheet';
 import CanvasGrid from './CanvasGrid';
 import type { LayoutEditor } from './useLayoutEditor';

@@ -10,7 +10,7 @@ import ControlView from '../../components/controls/ControlView';
 import { SPRING } from '../../constants/design';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import type { Control } from '../../types/layout';
-import type { Frame } from '../../utils/gridGeometry';
+import type { Frame } from '../../utils/deck/gridGeometry';
 import { ARRANGE_COMMANDS, type ArrangeCommand } from './arrangeCommands';
 import { describeControlPosition, getControlName } from './describeControl';
 import type { DragListener } from './useCanvasDrag';

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { useTokens } from '../../hooks/useTokens';
 import type { Cell, CellArea, Control } from '../../types/layout';
-import { listFreeAreas, SINGLE_CELL } from '../../utils/cellAreas';
-import { calculateCornerRadius } from '../../utils/controlMetrics';
+import { listFreeAreas, SINGLE_CELL } from '../../utils/layouts/cellAreas';
+import { calculateCornerRadius } from '../../utils/deck/controlMetrics';
 import {
   calculateControlFrame,
   type GridGeometry,
-} from '../../utils/gridGeometry';
+} from '../../utils/deck/gridGeometry';
 import AreaOutline from './AreaOutline';
 import type { ArrangeCommand } from './arrangeCommands';
 import CanvasControl from './CanvasControl';

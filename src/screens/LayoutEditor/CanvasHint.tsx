@@ -4,7 +4,7 @@ import Chip from '../../components/Chip';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/design';
 import { MAX_ROW_COUNT } from '../../constants/limits';
-import { listFreeAreas, SINGLE_CELL } from '../../utils/cellAreas';
+import { listFreeAreas, SINGLE_CELL } from '../../utils/layouts/cellAreas';
 import type { LayoutEditor } from './useLayoutEditor';
 
 interface CanvasHintProps {

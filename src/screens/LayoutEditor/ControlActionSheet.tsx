@@ -2,9 +2,9 @@ import ActionPickerSheet from '../../components/actions/ActionPickerSheet';
 import { suggestControl } from '../../components/actions/suggestControl';
 import { useDescriptionContext } from '../../components/actions/useDescriptionContext';
 import type { Action, ActionSuggestion } from '../../types/action';
-import { applyAction, getActionUsage } from '../../utils/controlEdits';
-import { FALLBACK_PATTERN } from '../../utils/layoutSelection';
-import { storeToggleName } from '../../utils/toggles';
+import { applyAction, getActionUsage } from '../../utils/layouts/controlEdits';
+import { FALLBACK_PATTERN } from '../../utils/layouts/layoutSelection';
+import { storeToggleName } from '../../utils/deck/toggles';
 import type { ControlFieldProps } from './controlFieldProps';
 
 const ControlActionSheet = ({ editor, control }: ControlFieldProps) => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../components/Icon';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { Cell } from '../../types/layout';
-import type { Frame } from '../../utils/gridGeometry';
+import type { Frame } from '../../utils/deck/gridGeometry';
 
 interface FreeCellProps extends Cell, Frame {
   borderRadius: number;

@@ -4,7 +4,7 @@ import ButtonRow from '../../components/ButtonRow';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import { formatNameList } from '../../i18n/describeLayout';
 import type { GridSize, Layout } from '../../types/layout';
-import { resizeGrid, type GridResize } from '../../utils/layoutEdits';
+import { resizeGrid, type GridResize } from '../../utils/layouts/layoutEdits';
 import { getControlName } from './describeControl';
 import GridStepper from './GridStepper';
 

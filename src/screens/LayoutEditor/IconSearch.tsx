@@ -9,7 +9,7 @@ import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { selectBuiltInLayouts } from '../../store/layouts/selectors';
-import { searchIcons } from '../../utils/iconSearch';
+import { searchIcons } from '../../utils/layouts/iconSearch';
 import IconChoice from './IconChoice';
 
 interface IconSearchProps {

@@ -4,7 +4,10 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectLayoutById } from '../../store/layouts/selectors';
 import type { Layout } from '../../types/layout';
 import type { ScreenProps } from '../../types/navigation';
-import { createEmptyLayout, duplicateLayout } from '../../utils/layoutDrafts';
+import {
+  createEmptyLayout,
+  duplicateLayout,
+} from '../../utils/layouts/layoutDrafts';
 import Editor from './Editor';
 import MenuDraftLoader from './MenuDraftLoader';
 

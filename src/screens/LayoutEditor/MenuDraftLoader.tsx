@@ -14,7 +14,7 @@ import { useComputerQuery } from '../../hooks/useComputerQuery';
 import { describeFailure } from '../../i18n/describeFailure';
 import { selectVisiblePanes } from '../../store/deck/selectors';
 import type { Layout } from '../../types/layout';
-import { createLayoutFromMenus } from '../../utils/menuLayout';
+import { createLayoutFromMenus } from '../../utils/layouts/menuLayout';
 
 interface MenuDraftLoaderProps {
   bundleId: string;

@@ -11,14 +11,14 @@ import Text from '../../components/Text';
 import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectPlugins } from '../../store/plugins/selectors';
-import { getActionInput, getValueRange } from '../../utils/actionUsage';
+import { getActionInput, getValueRange } from '../../utils/actions/actionUsage';
 import {
   MAX_RANGE_MAGNITUDE,
   MIN_RANGE_STEP,
   NO_RANGE,
   parseRange,
   RANGE_FIELDS,
-} from '../../utils/rangeForm';
+} from '../../utils/layouts/rangeForm';
 import type { ControlFieldProps } from './controlFieldProps';
 import DraftTextField from './DraftTextField';
 

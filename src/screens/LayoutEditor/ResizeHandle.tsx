@@ -3,7 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { MIN_TOUCH_SIZE } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import type { Control } from '../../types/layout';
-import type { Frame } from '../../utils/gridGeometry';
+import type { Frame } from '../../utils/deck/gridGeometry';
 import type { DragListener } from './useCanvasDrag';
 import { useDragGesture } from './useDragGesture';
 

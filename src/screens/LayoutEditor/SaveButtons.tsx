@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import { useToast } from '../../hooks/useToast';
 import { commitLayout } from '../../store/layouts/thunks';
-import { storeToggleName } from '../../utils/toggles';
+import { storeToggleName } from '../../utils/deck/toggles';
 import { getControlName } from './describeControl';
 import type { LayoutEditor } from './useLayoutEditor';
 

@@ -9,7 +9,7 @@ import {
   selectUserLayouts,
 } from '../../store/layouts/selectors';
 import type { Layout } from '../../types/layout';
-import { findCompetingLayouts } from '../../utils/layoutApps';
+import { findCompetingLayouts } from '../../utils/layouts/layoutApps';
 
 interface UsageCaptionProps {
   layout: Layout;

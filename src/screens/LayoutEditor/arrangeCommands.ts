@@ -8,7 +8,7 @@ import FoldVertical from 'lucide-react-native/icons/fold-vertical';
 import UnfoldHorizontal from 'lucide-react-native/icons/unfold-horizontal';
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
 import type { Control, Layout } from '../../types/layout';
-import { nudgeControl, resizeControl } from '../../utils/layoutEdits';
+import { nudgeControl, resizeControl } from '../../utils/layouts/layoutEdits';
 
 export interface ArrangeCommand {
   name:

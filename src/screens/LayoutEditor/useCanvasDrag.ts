@@ -3,10 +3,10 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import type { Point } from '../../types/deck';
 import type { CellArea, Control, Layout } from '../../types/layout';
-import { snapDrag, type DragHandle } from '../../utils/canvasGeometry';
-import { areAreasEqual } from '../../utils/cellAreas';
-import type { GridGeometry } from '../../utils/gridGeometry';
-import { moveControl, resizeControl } from '../../utils/layoutEdits';
+import { snapDrag, type DragHandle } from '../../utils/layouts/canvasGeometry';
+import { areAreasEqual } from '../../utils/layouts/cellAreas';
+import type { GridGeometry } from '../../utils/deck/gridGeometry';
+import { moveControl, resizeControl } from '../../utils/layouts/layoutEdits';
 import type { DragPhase } from './useDragGesture';
 import type { LayoutEditor } from './useLayoutEditor';
 

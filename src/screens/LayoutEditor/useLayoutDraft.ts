@@ -1,12 +1,12 @@
 import { useEditHistory, type EditHistory } from '../../hooks/useEditHistory';
 import type { Control, Layout } from '../../types/layout';
-import { updateControl } from '../../utils/layoutEdits';
+import { updateControl } from '../../utils/layouts/layoutEdits';
 import {
   formatRange,
   parseRange,
   type RangeField,
   type RangeText,
-} from '../../utils/rangeForm';
+} from '../../utils/layouts/rangeForm';
 
 interface DraftValue {
   layout: Layout;

@@ -13,7 +13,7 @@ import {
   insertControl,
   placeControl,
   removeControl,
-} from '../../utils/layoutEdits';
+} from '../../utils/layouts/layoutEdits';
 import { useLayoutDraft, type LayoutDraft } from './useLayoutDraft';
 
 export interface LayoutEditor extends LayoutDraft {

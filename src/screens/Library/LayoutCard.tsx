@@ -13,9 +13,9 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { formatNameList } from '../../i18n/describeLayout';
 import { selectVisibleLayouts } from '../../store/deck/selectors';
 import type { Layout } from '../../types/layout';
-import { isFallbackLayout } from '../../utils/layoutSelection';
+import { isFallbackLayout } from '../../utils/layouts/layoutSelection';
 import LayoutThumbnail from './LayoutThumbnail';
-import { listMatchingLabels } from '../../utils/layoutSearch';
+import { listMatchingLabels } from '../../utils/layouts/layoutSearch';
 import { useLayoutUsage } from './useLayoutUsage';
 
 interface LayoutCardProps {

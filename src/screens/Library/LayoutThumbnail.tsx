@@ -7,7 +7,7 @@ import {
   calculateControlFrame,
   calculateGridGeometry,
   type Frame,
-} from '../../utils/gridGeometry';
+} from '../../utils/deck/gridGeometry';
 
 interface LayoutThumbnailProps extends Size {
   layout: Layout;

@@ -16,7 +16,7 @@ import { MAX_COLUMN_WIDTH, RADIUS, SPACING } from '../../constants/design';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatNameList } from '../../i18n/describeLayout';
 import type { Layout } from '../../types/layout';
-import { calculateGridGeometry } from '../../utils/gridGeometry';
+import { calculateGridGeometry } from '../../utils/deck/gridGeometry';
 import { useLayoutUsage } from './useLayoutUsage';
 import type { LibraryCommands } from './useLibraryCommands';
 

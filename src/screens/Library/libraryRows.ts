@@ -1,5 +1,8 @@
 import { CATEGORIES, type Layout } from '../../types/layout';
-import { searchLayouts, type SearchEntry } from '../../utils/layoutSearch';
+import {
+  searchLayouts,
+  type SearchEntry,
+} from '../../utils/layouts/layoutSearch';
 
 const GROUPS = ['yours', ...CATEGORIES] as const;
 export const LIBRARY_FILTERS = ['all', ...GROUPS] as const;

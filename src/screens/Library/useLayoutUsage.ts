@@ -6,7 +6,7 @@ import {
   selectReplacingLayout,
 } from '../../store/layouts/selectors';
 import type { Layout } from '../../types/layout';
-import { getAppPatterns } from '../../utils/layoutSelection';
+import { getAppPatterns } from '../../utils/layouts/layoutSelection';
 
 interface LayoutUsage {
   text: string;

@@ -12,9 +12,12 @@ import type { PaneIndex } from '../../types/deck';
 import type { Layout } from '../../types/layout';
 import type { ScreenProps } from '../../types/navigation';
 import type { ComputerApp } from '../../types/query';
-import { assignApp } from '../../utils/layoutApps';
-import { createEmptyLayout, duplicateLayout } from '../../utils/layoutDrafts';
-import { isLayoutForApp } from '../../utils/layoutSelection';
+import { assignApp } from '../../utils/layouts/layoutApps';
+import {
+  createEmptyLayout,
+  duplicateLayout,
+} from '../../utils/layouts/layoutDrafts';
+import { isLayoutForApp } from '../../utils/layouts/layoutSelection';
 
 export interface LibraryCommands {
   createLayout(): void;

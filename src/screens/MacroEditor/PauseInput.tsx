@@ -5,7 +5,7 @@ import TextField from '../../components/TextField';
 import { MAX_PAUSE_MS } from '../../constants/limits';
 import { useImmediateText } from '../../hooks/useImmediateText';
 import { PauseDurationSchema } from '../../types/macro';
-import { parsePauseDuration } from '../../utils/pauseDuration';
+import { parsePauseDuration } from '../../utils/macros/pauseDuration';
 
 export interface PauseInputProps {
   durationMs: number;

@@ -2,8 +2,8 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
-import { MACRO_FIXES } from '../../utils/macroFixes';
-import type { MacroProblem } from '../../utils/macroValidation';
+import { MACRO_FIXES } from '../../utils/macros/macroFixes';
+import type { MacroProblem } from '../../utils/macros/macroValidation';
 import { describeProblem, prefixStepNumber } from './describeStep';
 
 interface ProblemNoticeProps {

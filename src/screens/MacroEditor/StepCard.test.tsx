@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildTextStep } from '../../../test/macroSteps';
 import { renderInApp } from '../../../test/renderInApp';
-import { assignStepIds, removeStepIds } from '../../utils/macroEdits';
+import { assignStepIds, removeStepIds } from '../../utils/macros/macroEdits';
 import type { RowState } from './rowStates';
 import StepCard from './StepCard';
 import { createStepCommands } from './stepCommands';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/design';
-import { getStepGroup } from '../../utils/macroBlocks';
+import { getStepGroup } from '../../utils/macros/macroBlocks';
 import StepCommandBar from './StepCommandBar';
 import StepFields from './StepFields';
 import type { StepEditor } from './useStepEditor';

@@ -7,7 +7,7 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import EmptyState from '../../components/EmptyState';
 import { SPACING, SPRING } from '../../constants/design';
-import type { MacroProgress } from '../../utils/macroProgress';
+import type { MacroProgress } from '../../utils/macros/macroProgress';
 import InsertionSlot from './InsertionSlot';
 import { createRowStates } from './rowStates';
 import StepRow from './StepRow';

@@ -6,7 +6,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import Icon from '../../components/Icon';
-import type { StepStatus } from '../../utils/macroProgress';
+import type { StepStatus } from '../../utils/macros/macroProgress';
 
 interface StepStatusIconProps {
   status: Exclude<StepStatus, 'pending'>;

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import Notice from '../../components/Notice';
 import { describeFailure } from '../../i18n/describeFailure';
-import type { MacroProgress } from '../../utils/macroProgress';
+import type { MacroProgress } from '../../utils/macros/macroProgress';
 
 interface TestNoticeProps {
   isConnected: boolean;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import TextField from '../../components/TextField';
 import { MAX_TEXT_STEP_LENGTH } from '../../constants/macros';
 import { useImmediateText } from '../../hooks/useImmediateText';
-import { removeUntypableCharacters } from '../../utils/macroText';
+import { removeUntypableCharacters } from '../../utils/macros/macroText';
 import { describeProblem } from './describeStep';
 
 interface TextStepFieldProps {

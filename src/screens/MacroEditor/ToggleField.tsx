@@ -6,7 +6,7 @@ import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useImmediateText } from '../../hooks/useImmediateText';
 import { selectToggleNames } from '../../store/macros/selectors';
-import { isSameToggle } from '../../utils/toggles';
+import { isSameToggle } from '../../utils/deck/toggles';
 
 interface ToggleFieldProps {
   toggleName: string;

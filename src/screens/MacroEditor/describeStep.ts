@@ -7,7 +7,7 @@ import {
 import { MAX_TEXT_STEP_LENGTH } from '../../constants/macros';
 import { SECOND_MS } from '../../constants/time';
 import type { Step } from '../../types/macro';
-import type { MacroProblemKind } from '../../utils/macroValidation';
+import type { MacroProblemKind } from '../../utils/macros/macroValidation';
 
 const LIMITS = {
   maxStepCount: MAX_STEP_COUNT,

@@ -1,11 +1,11 @@
 import type { Failure } from '../../types/result';
-import { getStepGroup } from '../../utils/macroBlocks';
+import { getStepGroup } from '../../utils/macros/macroBlocks';
 import {
   listStepStatuses,
   type MacroProgress,
   type StepStatus,
-} from '../../utils/macroProgress';
-import type { MacroProblemKind } from '../../utils/macroValidation';
+} from '../../utils/macros/macroProgress';
+import type { MacroProblemKind } from '../../utils/macros/macroValidation';
 import type { StepEditor } from './useStepEditor';
 
 /** How one step is drawn. */

@@ -1,15 +1,15 @@
 import type { EditorStep, Step } from '../../types/macro';
 import { createId } from '../../utils/id';
-import { getStepGroup } from '../../utils/macroBlocks';
+import { getStepGroup } from '../../utils/macros/macroBlocks';
 import {
   assignStepIds,
   getAdjacentIndex,
   moveStep,
   spliceSteps,
   type MoveDirection,
-} from '../../utils/macroEdits';
-import { fixMacroProblem } from '../../utils/macroFixes';
-import type { MacroProblem } from '../../utils/macroValidation';
+} from '../../utils/macros/macroEdits';
+import { fixMacroProblem } from '../../utils/macros/macroFixes';
+import type { MacroProblem } from '../../utils/macros/macroValidation';
 import type { EditSteps } from './useMacroDraft';
 
 export interface StepSelection {

@@ -15,7 +15,7 @@ import { saveMacro } from '../../store/macros/slice';
 import type { RootState } from '../../store/types';
 import type { EditorStep } from '../../types/macro';
 import type { RouteParameters } from '../../types/navigation';
-import { assignStepIds, removeStepIds } from '../../utils/macroEdits';
+import { assignStepIds, removeStepIds } from '../../utils/macros/macroEdits';
 
 export type EditSteps = (
   edit: (steps: EditorStep[]) => EditorStep[],

@@ -4,8 +4,8 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useRuntime } from '../../hooks/useRuntime';
 import { selectActiveToggles } from '../../store/deck/selectors';
 import { MacroStepMessageSchema, type EditorStep } from '../../types/macro';
-import { removeStepIds } from '../../utils/macroEdits';
-import type { MacroProgress } from '../../utils/macroProgress';
+import { removeStepIds } from '../../utils/macros/macroEdits';
+import type { MacroProgress } from '../../utils/macros/macroProgress';
 
 interface TestRun extends MacroProgress {
   requestId: string;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useHaptics } from '../../hooks/useHaptics';
 import type { EditorStep } from '../../types/macro';
 import { createId } from '../../utils/id';
-import { getStepGroup } from '../../utils/macroBlocks';
+import { getStepGroup } from '../../utils/macros/macroBlocks';
 import type { StepEditor } from './useStepEditor';
 
 /** The list's pan gesture must lose to scrolling, except while a step is dragged. */

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { EditorStep } from '../../types/macro';
-import { analyzeNesting } from '../../utils/macroBlocks';
-import { listMacroProblems } from '../../utils/macroValidation';
+import { analyzeNesting } from '../../utils/macros/macroBlocks';
+import { listMacroProblems } from '../../utils/macros/macroValidation';
 import { createStepCommands, type StepSelection } from './stepCommands';
 import type { EditSteps } from './useMacroDraft';
 

@@ -4,7 +4,7 @@ import { RADIUS, SPACING } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useTokens } from '../../hooks/useTokens';
 import type { Step } from '../../types/macro';
-import { analyzeNesting } from '../../utils/macroBlocks';
+import { analyzeNesting } from '../../utils/macros/macroBlocks';
 
 interface MacroThumbnailProps {
   steps: Step[];

@@ -1,5 +1,5 @@
 import { i18n } from '../../i18n';
-import { listMacroProblems } from '../../utils/macroValidation';
+import { listMacroProblems } from '../../utils/macros/macroValidation';
 import { listTemplates } from './templates';
 
 describe('listTemplates', () => {

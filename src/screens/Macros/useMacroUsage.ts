@@ -1,7 +1,7 @@
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectUserLayouts } from '../../store/layouts/selectors';
 import { selectVoiceCommands } from '../../store/voice/selectors';
-import { findMacroUsage } from '../../utils/macroUsage';
+import { findMacroUsage } from '../../utils/macros/macroUsage';
 
 export function useMacroUsage(macroId: string) {
   const usage = findMacroUsage(macroId, {

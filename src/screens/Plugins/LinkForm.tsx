@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import TextField from '../../components/TextField';
 import type { PluginSource } from '../../types/plugin';
-import { parseWebAddress } from '../../utils/webAddress';
+import { parseWebAddress } from '../../utils/actions/webAddress';
 
 interface LinkFormProps {
   onSelect(source: PluginSource): void;

@@ -3,7 +3,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
-import { MAX_BURN_IN_SHIFT } from '../../utils/burnIn';
+import { MAX_BURN_IN_SHIFT } from '../../utils/widgets/burnIn';
 import ScreensaverFooter from './ScreensaverFooter';
 import { useBurnInProtection } from './useBurnInProtection';
 import { useWake } from './useWake';

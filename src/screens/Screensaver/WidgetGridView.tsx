@@ -9,7 +9,7 @@ import {
   arrangeWidgets,
   calculateWidgetScale,
   WIDGET_GAP,
-} from '../../utils/widgetGrid';
+} from '../../utils/widgets/widgetGrid';
 
 const WidgetGridView = memo(() => {
   const kinds = useAppSelector(selectEnabledWidgetKinds);

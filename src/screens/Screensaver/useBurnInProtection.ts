@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { MINUTE_MS } from '../../constants/time';
 import { useNow } from '../../hooks/useNow';
-import { calculateBurnInShift } from '../../utils/burnIn';
+import { calculateBurnInShift } from '../../utils/widgets/burnIn';
 
 const DIM_DELAY_MS = 5 * MINUTE_MS;
 const DIMMER_OPACITY = 0.6;

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import LeftToRight from '../../components/LeftToRight';
-import { convertHexToHsv, convertHsvToHex } from '../../utils/colorInput';
+import {
+  convertHexToHsv,
+  convertHsvToHex,
+} from '../../utils/themes/colorInput';
 import { createId } from '../../utils/id';
 import HuePicker from './HuePicker';
 import type { PickerProps } from './pickerProps';

@@ -11,7 +11,7 @@ import {
   checkKeyContrast,
   fixKeyContrast,
   type ForegroundRole,
-} from '../../utils/themeContrast';
+} from '../../utils/themes/themeContrast';
 import type { ThemeEditor } from './useThemeEditor';
 
 interface ContrastBadgeProps {

@@ -9,7 +9,7 @@ import { useCloseAfterSave } from '../../hooks/useCloseAfterSave';
 import { useToast } from '../../hooks/useToast';
 import { updateSettings } from '../../store/settings/slice';
 import { commitTheme } from '../../store/themes/thunks';
-import { getThemeDesign } from '../../utils/themeRecords';
+import { getThemeDesign } from '../../utils/themes/themeRecords';
 import type { ThemeEditor } from './useThemeEditor';
 
 interface EditorButtonsProps {

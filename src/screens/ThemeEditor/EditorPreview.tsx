@@ -6,7 +6,7 @@ import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectFocusedPane } from '../../store/deck/selectors';
-import { FOREGROUND_ROLES } from '../../utils/themeContrast';
+import { FOREGROUND_ROLES } from '../../utils/themes/themeContrast';
 import ContrastBadge from './ContrastBadge';
 import { createSampleLayout } from './sampleLayout';
 import type { ThemeEditor } from './useThemeEditor';

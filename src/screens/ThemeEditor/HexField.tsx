@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
-import { parseHexColor } from '../../utils/colorInput';
+import { parseHexColor } from '../../utils/themes/colorInput';
 
 interface HexFieldProps {
   color: string;

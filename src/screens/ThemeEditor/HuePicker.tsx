@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { MIN_TOUCH_SIZE } from '../../constants/design';
 import { useRuntime } from '../../hooks/useRuntime';
-import { convertHueToHex } from '../../utils/colorInput';
+import { convertHueToHex } from '../../utils/themes/colorInput';
 import { clamp } from '../../utils/number';
 import PickerArea from './PickerArea';
 import type { PickerProps } from './pickerProps';

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import Play from 'lucide-react-native/icons/play';
 import DeckBackground from '../../components/controls/DeckBackground';
-import KeySurface from '../../components/controls/KeySurface';
+import KeySurface from '../../components/controls/key/KeySurface';
 import Icon from '../../components/Icon';
 import { RADIUS } from '../../constants/design';
 import { useTokens } from '../../hooks/useTokens';
-import { calculateSampleOutline } from '../../utils/sampleOutline';
+import { calculateSampleOutline } from '../../utils/widgets/sampleOutline';
 
 const KEY_SIDE = 44;
 

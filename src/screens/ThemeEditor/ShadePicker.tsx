@@ -6,7 +6,10 @@ import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Point } from '../../types/deck';
 import { applyAlpha } from '../../utils/color';
-import { convertHsvToHex, convertHueToHex } from '../../utils/colorInput';
+import {
+  convertHsvToHex,
+  convertHueToHex,
+} from '../../utils/themes/colorInput';
 import { clamp } from '../../utils/number';
 import PickerArea from './PickerArea';
 import type { PickerProps } from './pickerProps';

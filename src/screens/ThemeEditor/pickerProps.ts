@@ -1,4 +1,4 @@
-import type { HsvColor } from '../../utils/colorInput';
+import type { HsvColor } from '../../utils/themes/colorInput';
 
 export interface PickerProps {
   hsv: HsvColor;

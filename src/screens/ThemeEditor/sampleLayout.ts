@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Control, Layout } from '../../types/layout';
-import { createEmptyLayout } from '../../utils/layoutDrafts';
+import { createEmptyLayout } from '../../utils/layouts/layoutDrafts';
 
 const PERCENT_RANGE = { min: 0, max: 100, step: 1 };
 

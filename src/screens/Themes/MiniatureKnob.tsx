@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
-import KnobDial from '../../components/controls/KnobDial';
-import type { KnobLayout } from '../../components/controls/knobLayout';
-import KnobPointer from '../../components/controls/KnobPointer';
+import KnobDial from '../../components/controls/knob/KnobDial';
+import type { KnobLayout } from '../../components/controls/knob/knobLayout';
+import KnobPointer from '../../components/controls/knob/KnobPointer';
 import { useTokens } from '../../hooks/useTokens';
 import {
   calculateValueDegrees,
   createTickPaths,
   joinValueTicks,
-} from '../../utils/dialTicks';
+} from '../../utils/deck/dialTicks';
 
 interface MiniatureKnobProps {
   diameter: number;

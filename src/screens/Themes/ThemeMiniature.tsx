@@ -4,11 +4,11 @@ import Brush from 'lucide-react-native/icons/brush';
 import Layers from 'lucide-react-native/icons/layers';
 import Play from 'lucide-react-native/icons/play';
 import Scissors from 'lucide-react-native/icons/scissors';
-import KeySurface from '../../components/controls/KeySurface';
+import KeySurface from '../../components/controls/key/KeySurface';
 import Icon from '../../components/Icon';
 import LeftToRight from '../../components/LeftToRight';
 import { useTokens } from '../../hooks/useTokens';
-import { calculateSampleOutline } from '../../utils/sampleOutline';
+import { calculateSampleOutline } from '../../utils/widgets/sampleOutline';
 import MiniatureKnob from './MiniatureKnob';
 
 interface ThemeMiniatureProps {

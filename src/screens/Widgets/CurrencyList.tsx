@@ -7,7 +7,7 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectWidgetReadings } from '../../store/widgets/selectors';
-import { getCurrencyName } from '../../utils/rates';
+import { getCurrencyName } from '../../utils/widgets/rates';
 import { filterByQuery } from '../../utils/text';
 
 interface CurrencyListProps {

@@ -14,7 +14,7 @@ import Sheet from '../../components/Sheet';
 import { useToast } from '../../hooks/useToast';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { describeFailure } from '../../i18n/describeFailure';
-import { getUrlHost } from '../../utils/webAddress';
+import { getUrlHost } from '../../utils/actions/webAddress';
 import RateSourceForm, { describeSourceFailure } from './RateSourceForm';
 import { useRateSources } from './useRateSources';
 

@@ -3,7 +3,7 @@ import type { AdState } from '../../types/entitlement';
 import {
   addFullscreenImpression,
   alignAdStateToClock,
-} from '../../utils/adSchedule';
+} from '../../utils/account/adSchedule';
 import { recordClockReading } from './entitlementSlice';
 
 const initialState: AdState = {

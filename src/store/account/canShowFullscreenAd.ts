@@ -1,4 +1,4 @@
-import { isFullscreenAdAllowed } from '../../utils/adSchedule';
+import { isFullscreenAdAllowed } from '../../utils/account/adSchedule';
 import { selectIsStreamOrCallActive } from '../connection/selectors';
 import type { AppThunk } from '../types';
 import { selectAdState } from './selectors';

@@ -7,7 +7,7 @@ import {
   type ProRefusal,
   type Slot,
 } from '../../types/entitlement';
-import { calculateTrialDaysLeft } from '../../utils/entitlement';
+import { calculateTrialDaysLeft } from '../../utils/account/entitlement';
 
 const initialState = v.parse(EntitlementSchema, {});
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../constants/time';
 import type { Unsubscribe } from '../../types/common';
-import { isVerificationDue } from '../../utils/entitlement';
+import { isVerificationDue } from '../../utils/account/entitlement';
 import { selectIsAppInForeground } from '../connection/selectors';
 import { observeState } from '../observeState';
 import type { AppThunk, ListenerContext } from '../types';

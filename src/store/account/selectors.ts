@@ -1,4 +1,4 @@
-import { hasSession } from '../../utils/entitlement';
+import { hasSession } from '../../utils/account/entitlement';
 import type { RootState } from '../types';
 
 export const selectEntitlement = (state: RootState) => state.entitlement;

@@ -2,7 +2,7 @@ import { buildComputer, buildLayout, buildMacro } from '../../../test/builders';
 import { openTestStore } from '../../../test/testStore';
 import type { Services } from '../../services/services';
 import type { Snapshot } from '../../types/backup';
-import { encodeBackup } from '../../utils/backupFormat';
+import { encodeBackup } from '../../utils/backup/backupFormat';
 import { saveComputer } from '../computers/slice';
 import { deleteMacro, saveMacro } from '../macros/slice';
 import { selectBackupContent, selectBackupStatus } from './selectors';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { BackupContent } from '../../types/backup';
-import { countItems, hasItems } from '../../utils/backupFormat';
+import { countItems, hasItems } from '../../utils/backup/backupFormat';
 import { selectActiveComputer } from '../computers/selectors';
 import { selectIsConnected } from '../connection/selectors';
 import type { RootState } from '../types';

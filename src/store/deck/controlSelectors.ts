@@ -1,9 +1,9 @@
 import type { Action } from '../../types/action';
 import type { ControlDefect } from '../../types/deck';
 import type { Control } from '../../types/layout';
-import { resolveSceneName } from '../../utils/scenes';
-import { getStateKey } from '../../utils/stateKeys';
-import { getToggleName, isSameToggle } from '../../utils/toggles';
+import { resolveSceneName } from '../../utils/actions/scenes';
+import { getStateKey } from '../../utils/actions/stateKeys';
+import { getToggleName, isSameToggle } from '../../utils/deck/toggles';
 import {
   selectLiveScene,
   selectScenes,

@@ -1,7 +1,7 @@
 import { buildControl, buildMacro } from '../../../test/builders';
 import { CONTROLS } from '../../../test/deckLayouts';
 import { openDeckStore } from '../../../test/deckStore';
-import { createSceneAction } from '../../utils/scenes';
+import { createSceneAction } from '../../utils/actions/scenes';
 import { saveMacroDraft } from '../macros/draftSlice';
 import { saveMacro } from '../macros/slice';
 import { saveVoiceCommand } from '../voice/slice';

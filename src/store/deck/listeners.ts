@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../types/common';
 import { ControlErrorMessageSchema } from '../../types/deck';
 import { SceneRenamedMessageSchema } from '../../types/messages';
 import { createFailure } from '../../services/link/Link';
-import { listBindings } from '../../utils/bindings';
+import { listBindings } from '../../utils/deck/bindings';
 import { selectIsConnected } from '../connection/selectors';
 import { observeState, observeStateTimeout } from '../observeState';
 import type { ListenerContext } from '../types';

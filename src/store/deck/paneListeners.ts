@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../types/common';
 import type { Layout } from '../../types/layout';
-import { findPaneToSwitch, type VisiblePane } from '../../utils/panes';
+import { findPaneToSwitch, type VisiblePane } from '../../utils/deck/panes';
 import { selectFrontApp } from '../connection/selectors';
 import {
   selectFallbackLayout,

@@ -1,6 +1,9 @@
 import type { Action } from '../../types/action';
 import type { Macro, Step } from '../../types/macro';
-import { createSceneAction, resolveSceneName } from '../../utils/scenes';
+import {
+  createSceneAction,
+  resolveSceneName,
+} from '../../utils/actions/scenes';
 import { saveLayout } from '../layouts/slice';
 import { saveMacroDraft } from '../macros/draftSlice';
 import { saveMacro } from '../macros/slice';

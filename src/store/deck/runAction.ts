@@ -4,7 +4,7 @@ import type { Action, ActionTarget } from '../../types/action';
 import type { KeyPhase } from '../../types/deck';
 import type { Step } from '../../types/macro';
 import type { Failure, Result } from '../../types/result';
-import { resolveSceneIndex } from '../../utils/scenes';
+import { resolveSceneIndex } from '../../utils/actions/scenes';
 import { selectIsConnected, selectScenes } from '../connection/selectors';
 import type { AppThunk } from '../types';
 import { selectActiveToggles } from './selectors';

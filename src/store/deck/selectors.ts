@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { PaneIndex } from '../../types/deck';
 import type { Layout } from '../../types/layout';
-import { describePane, type VisiblePane } from '../../utils/panes';
+import { describePane, type VisiblePane } from '../../utils/deck/panes';
 import {
   selectFrontApp,
   selectIsConnected,

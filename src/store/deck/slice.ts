@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DeckState, Pane, PaneIndex } from '../../types/deck';
 import type { ComputerApp } from '../../types/query';
-import { isSameToggle } from '../../utils/toggles';
+import { isSameToggle } from '../../utils/deck/toggles';
 
 const EMPTY_PANE: Pane = { app: null, layoutId: null, isPinned: false };
 

@@ -1,7 +1,7 @@
 import { buildControl, buildMacro } from '../../../test/builders';
 import { CONTROLS, FRONT_BUNDLE_ID } from '../../../test/deckLayouts';
 import { openDeckStore } from '../../../test/deckStore';
-import { createSceneAction } from '../../utils/scenes';
+import { createSceneAction } from '../../utils/actions/scenes';
 import { selectFallbackLayout } from '../layouts/selectors';
 import { saveMacro } from '../macros/slice';
 import { selectKeyState } from './controlSelectors';

@@ -2,7 +2,7 @@ import { createFailure } from '../../services/link/Link';
 import type { KeyPhase } from '../../types/deck';
 import type { Control } from '../../types/layout';
 import type { Failure, Result } from '../../types/result';
-import { getToggleName } from '../../utils/toggles';
+import { getToggleName } from '../../utils/deck/toggles';
 import type { AppThunk } from '../types';
 import { selectControlDefect } from './controlSelectors';
 import { runAction } from './runAction';

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { buildControl, buildLayout } from '../../../test/builders';
 import { openTestStore } from '../../../test/testStore';
 import { LayoutSchema } from '../../types/layout';
-import { isLayoutForApp } from '../../utils/layoutSelection';
+import { isLayoutForApp } from '../../utils/layouts/layoutSelection';
 import { showLayoutInPane } from '../deck/slice';
 import { selectFallbackLayout, selectLayoutForApp } from './selectors';
 import { layoutsSlice, saveLayout } from './slice';

@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { FALLBACK_LAYOUT_ID } from '../../constants/defaults';
 import type { Layout } from '../../types/layout';
-import { findCompetingLayouts } from '../../utils/layoutApps';
-import { createSearchIndex } from '../../utils/layoutSearch';
+import { findCompetingLayouts } from '../../utils/layouts/layoutApps';
+import { createSearchIndex } from '../../utils/layouts/layoutSearch';
 import {
   findLayoutForApp,
   isFallbackLayout,
-} from '../../utils/layoutSelection';
+} from '../../utils/layouts/layoutSelection';
 import type { RootState } from '../types';
 
 export const selectBuiltInLayouts = (state: RootState): Layout[] =>

@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Layout } from '../../types/layout';
-import { excludePatterns } from '../../utils/layoutSelection';
+import { excludePatterns } from '../../utils/layouts/layoutSelection';
 
 const initialState: Record<string, Layout> = {};
 

@@ -1,7 +1,10 @@
 import type { PaneIndex } from '../../types/deck';
 import type { Layout } from '../../types/layout';
-import { findCompetingLayouts, unassignApps } from '../../utils/layoutApps';
-import { getAppPatterns } from '../../utils/layoutSelection';
+import {
+  findCompetingLayouts,
+  unassignApps,
+} from '../../utils/layouts/layoutApps';
+import { getAppPatterns } from '../../utils/layouts/layoutSelection';
 import { showLayoutInPane } from '../deck/slice';
 import { selectVisiblePanes } from '../deck/selectors';
 import type { AppDispatch, AppThunk } from '../types';

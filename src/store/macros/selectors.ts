@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Macro } from '../../types/macro';
-import { getToggleName, isSameToggle } from '../../utils/toggles';
+import { getToggleName, isSameToggle } from '../../utils/deck/toggles';
 import { selectBuiltInLayouts, selectUserLayouts } from '../layouts/selectors';
 import type { RootState } from '../types';
 

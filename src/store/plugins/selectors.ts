@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { ActionOfKind } from '../../types/action';
 import type { Control } from '../../types/layout';
 import type { Plugin } from '../../types/plugin';
-import { findPluginAction } from '../../utils/plugin';
+import { findPluginAction } from '../../utils/actions/plugin';
 import { selectActiveComputer } from '../computers/selectors';
 import type { RootState } from '../types';
 

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { DEFAULT_THEME_ID } from '../../constants/defaults';
 import type { Theme, ThemeRecord } from '../../types/theme';
-import { createThemeRecord } from '../../utils/themeRecords';
+import { createThemeRecord } from '../../utils/themes/themeRecords';
 import { selectIsConnected } from '../connection/selectors';
 import type { RootState } from '../types';
 

@@ -1,7 +1,10 @@
 import { buildTheme } from '../../../test/builders';
 import { openTestStore } from '../../../test/testStore';
 import type { Theme } from '../../types/theme';
-import { createThemeRecord, getThemeDesign } from '../../utils/themeRecords';
+import {
+  createThemeRecord,
+  getThemeDesign,
+} from '../../utils/themes/themeRecords';
 import { updateSettings } from '../settings/slice';
 import {
   selectActiveTheme,

@@ -1,5 +1,8 @@
 import type { Theme, ThemeDesign, ThemeRevision } from '../../types/theme';
-import { createNextRevision, getThemeDesign } from '../../utils/themeRecords';
+import {
+  createNextRevision,
+  getThemeDesign,
+} from '../../utils/themes/themeRecords';
 import type { AppThunk } from '../types';
 import { storeThemeRecords } from './slice';
 

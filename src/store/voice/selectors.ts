@@ -2,8 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { MUTE_VERBS } from '../../constants/voiceLexicons';
 import type { Control } from '../../types/layout';
 import type { SpokenCommand } from '../../types/voiceCommand';
-import { resolveSceneName } from '../../utils/scenes';
-import { getStateKey } from '../../utils/stateKeys';
+import { resolveSceneName } from '../../utils/actions/scenes';
+import { getStateKey } from '../../utils/actions/stateKeys';
 import {
   expandMuteCommand,
   getCommandAction,

@@ -3,7 +3,10 @@ import { i18n } from '../../i18n';
 import { getApiErrorCode } from '../../services/api/ApiError';
 import { fetchWeather } from '../../services/api/weather';
 import { LocationSchema, type WidgetLocation } from '../../types/widget';
-import { parseCoordinates, type Coordinates } from '../../utils/coordinates';
+import {
+  parseCoordinates,
+  type Coordinates,
+} from '../../utils/widgets/coordinates';
 import { selectDeviceLanguage } from '../../utils/language';
 import { isKnownTimeZone } from '../../utils/localTime';
 import { collapseWhiteSpace } from '../../utils/text';

@@ -1,7 +1,7 @@
 import { MUTE_VERBS } from '../../constants/voiceLexicons';
 import type { Action } from '../../types/action';
 import type { SpokenCommand } from '../../types/voiceCommand';
-import { isMuteAction } from '../stateKeys';
+import { isMuteAction } from '../actions/stateKeys';
 
 type ActionCommand = Exclude<SpokenCommand, { kind: 'launch' }>;
 

@@ -4,13 +4,13 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useComputerQuery } from '../../../hooks/useComputerQuery';
 import { selectBuiltInLayouts } from '../../../store/layouts/selectors';
 import type { ComputerApp } from '../../../types/query';
-import { findLayoutForApp } from '../../../utils/layoutSelection';
+import { findLayoutForApp } from '../../../utils/layouts/layoutSelection';
 import {
   listLeafEntries,
   listMenuEntries,
   parseMenuPath,
   type MenuEntry,
-} from '../../../utils/menuPath';
+} from '../../../utils/actions/menuPath';
 import AppPickerSheet from '../AppPickerSheet';
 import ChoiceList from './ChoiceList';
 import MenuLocation from './MenuLocation';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import { useTranslation } from 'react-i18next';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/design';
-import { formatMenuPath } from '../../../utils/menuPath';
+import { formatMenuPath } from '../../../utils/actions/menuPath';
 import Chip from '../../Chip';
 import IconButton from '../../IconButton';
 import Text from '../../Text';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectPlugins } from '../../../store/plugins/selectors';
-import { isActionSuitable } from '../../../utils/actionUsage';
+import { isActionSuitable } from '../../../utils/actions/actionUsage';
 import ChoiceList from './ChoiceList';
 import EmptyLibrary from './EmptyLibrary';
 import type { Choice, EditorProps } from './types';

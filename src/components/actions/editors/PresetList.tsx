@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/design';
 import type { Action } from '../../../types/action';
-import { isActionSuitable } from '../../../utils/actionUsage';
+import { isActionSuitable } from '../../../utils/actions/actionUsage';
 import ChoiceRow from './ChoiceRow';
 import type { EditorProps } from './types';
 

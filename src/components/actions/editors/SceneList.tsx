@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useComputerQuery } from '../../../hooks/useComputerQuery';
-import { createSceneAction } from '../../../utils/scenes';
+import { createSceneAction } from '../../../utils/actions/scenes';
 import ChoiceList from './ChoiceList';
 import type { EditorProps } from './types';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { parseWebAddress } from '../../../utils/webAddress';
+import { parseWebAddress } from '../../../utils/actions/webAddress';
 import TextField from '../../TextField';
 import type { EditorProps } from './types';
 

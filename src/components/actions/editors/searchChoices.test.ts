@@ -1,5 +1,5 @@
 import { i18n } from '../../../i18n';
-import { createSceneAction } from '../../../utils/scenes';
+import { createSceneAction } from '../../../utils/actions/scenes';
 import { searchChoices } from './searchChoices';
 
 function searchScenes(text: string) {

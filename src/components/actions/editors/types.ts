@@ -1,5 +1,5 @@
 import type { Action } from '../../../types/action';
-import type { ActionUsage } from '../../../utils/actionUsage';
+import type { ActionUsage } from '../../../utils/actions/actionUsage';
 
 export interface EditorProps {
   usage: ActionUsage;

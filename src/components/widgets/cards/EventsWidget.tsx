@@ -1,6 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useWidgetFeed } from '../../../hooks/useWidgetFeed';
-import { listUpcomingEvents } from '../../../utils/calendar';
+import { listUpcomingEvents } from '../../../utils/widgets/calendar';
 import CalendarCard from './CalendarCard';
 import { describeEventStart } from './describeCalendarTimes';
 import { useTimeContext } from './useTimeContext';

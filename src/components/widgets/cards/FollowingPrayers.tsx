@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { TimeFormat } from '../../../i18n/timeFormat';
-import type { PrayerTime } from '../../../utils/prayerTimes';
+import type { PrayerTime } from '../../../utils/widgets/prayerTimes';
 import WidgetText from '../WidgetText';
 
 interface FollowingPrayersProps {

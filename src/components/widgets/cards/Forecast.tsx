@@ -6,7 +6,7 @@ import WidgetText, { WidgetScaleContext } from '../WidgetText';
 import { DAY_MS } from '../../../constants/time';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import type { WeatherReport } from '../../../types/widgetData';
-import { getWeatherCondition } from '../../../utils/weather';
+import { getWeatherCondition } from '../../../utils/widgets/weather';
 import { getWeatherIcon } from './weatherIcons';
 
 interface ForecastProps {

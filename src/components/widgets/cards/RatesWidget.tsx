@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useWidgetFeed } from '../../../hooks/useWidgetFeed';
 import { selectWidgetConfigs } from '../../../store/widgets/selectors';
-import { calculatePrice, formatPrice } from '../../../utils/rates';
+import { calculatePrice, formatPrice } from '../../../utils/widgets/rates';
 import { describeMissingFeed } from './describeMissingFeed';
 import WidgetCard, { type WidgetProps } from './WidgetCard';
 import WidgetList from './WidgetList';

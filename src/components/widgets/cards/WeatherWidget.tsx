@@ -12,7 +12,7 @@ import { getLocalTime } from '../../../utils/localTime';
 import {
   convertTemperature,
   getWeatherCondition,
-} from '../../../utils/weather';
+} from '../../../utils/widgets/weather';
 import { describeMissingFeed } from './describeMissingFeed';
 import Forecast from './Forecast';
 import { getWeatherIcon } from './weatherIcons';

@@ -11,7 +11,7 @@ import { useTokens } from '../../../hooks/useTokens';
 import type { Size } from '../../../types/common';
 import { mixColors } from '../../../utils/color';
 import { clamp } from '../../../utils/number';
-import type { WidgetCell } from '../../../utils/widgetGrid';
+import type { WidgetCell } from '../../../utils/widgets/widgetGrid';
 import ElapsedLabel from './ElapsedLabel';
 
 export interface WidgetProps {

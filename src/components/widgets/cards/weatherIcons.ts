@@ -12,7 +12,7 @@ import CloudSunRain from 'lucide-react-native/icons/cloud-sun-rain';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Thermometer from 'lucide-react-native/icons/thermometer';
-import type { WeatherCondition } from '../../../utils/weather';
+import type { WeatherCondition } from '../../../utils/widgets/weather';
 
 const WEATHER_ICONS: Record<
   WeatherCondition,
