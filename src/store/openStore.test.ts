@@ -139,6 +139,19 @@ test('a failed save is reported until a retry succeeds', async () => {
   expect(store.getState().storage.unsavedKeys).toEqual([]);
 });
 
+test('a record is not deleted while its replacement is unsaved', async () => {
+  const records = new Map([['layouts/layout-1', encodeData(buildLayout())]]);
+  const { store, flushChanges } = await openStoreOn(records, {
+    setItem: () => Promise.reject(new Error('disk full')),
+  });
+
+  store.dispatch(saveLayout(buildLayout({ id: 'replacement' })));
+  store.dispatch(deleteLayout('layout-1'));
+  await flushChanges();
+
+  expect([...records.keys()]).toEqual(['layouts/layout-1']);
+});
+
 test('an invalid value does not replace the stored one', async () => {
   const records = new Map([['layouts/layout-1', encodeData(buildLayout())]]);
   const { store, flushChanges } = await openStoreOn(records);

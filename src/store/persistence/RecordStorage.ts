@@ -112,14 +112,20 @@ export class RecordStorage {
         }
       }
     }
-    // Deletions come last, so that an interrupted save leaves too much data instead of too little.
-    for (const key of obsoleteKeys) {
+    // A deleted record, such as a draft, can be the only stored copy of one whose write failed.
+    if (this.unsavedKeys.size === 0) {
+      await this.deleteRecords(obsoleteKeys);
+    }
+    this.publishReport();
+  }
+
+  private async deleteRecords(keys: Set<string>): Promise<void> {
+    for (const key of keys) {
       await this.storage.removeItem(key).then(
         () => this.savedValues.delete(key),
         () => this.unsavedKeys.add(key),
       );
     }
-    this.publishReport();
   }
 
   private async writeRecord(
