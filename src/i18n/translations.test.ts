@@ -58,3 +58,12 @@ test("a user's text stays text inside a translation", () => {
 
   expect(i18n.t('common.deleted', { name })).toBe(`Deleted “${name}”`);
 });
+
+// A paragraph takes the direction of its first letter, unless a right-to-left mark precedes it.
+test('no Arabic sentence starts with a Latin word or a placeholder', () => {
+  const leftToRightTexts = [...getStrings('ar').values()].filter(text =>
+    /^[^\u0600-\u06ff\u200f]*[a-z].*[\u0600-\u06ff]/i.test(text),
+  );
+
+  expect(leftToRightTexts).toEqual([]);
+});
