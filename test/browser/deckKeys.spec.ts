@@ -198,9 +198,14 @@ test('a scene key is highlighted only after the computer confirms it', async ({
   );
   await expect(camera).toHaveAttribute('aria-selected', 'true');
 
-  await computer.applyControl('obs-delay', 3000);
+  await computer.applyControl('obs-delay', test.info().timeout);
   await screen.tap();
+  await expect
+    .poll(() => computer.listMessages('action'))
+    .toMatchObject([{ action: { payload: { scene: 'Screen' } } }]);
   expect(await screen.getAttribute('aria-selected')).toBe('false');
+
+  await computer.applyControl('obs-scene', 'Screen');
 
   await expect(screen).toHaveAttribute('aria-selected', 'true');
   await expect(camera).toHaveAttribute('aria-selected', 'false');

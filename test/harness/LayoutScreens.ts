@@ -21,7 +21,9 @@ export class LayoutScreens {
 
   /** Returns a card of the library or a control of the canvas. Both are labeled "<name>, <details>". */
   getItem(name: string) {
-    return this.page.getByRole('button', { name: new RegExp(`^${name}[,،] `) });
+    return this.page.getByRole('button', {
+      name: new RegExp(`^\u200f?${name}[,،] `),
+    });
   }
 
   /** `row` and `column` count from 1, as the app announces them. */
