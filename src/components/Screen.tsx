@@ -17,7 +17,8 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-const MAX_BAR_WIDTH = 800;
+/** Wide enough for all of the library's filters, which would otherwise be cut off mid-screen. */
+const MAX_BAR_WIDTH = 1000;
 
 /** The frame of every screen but the deck. It applies the safe-area insets, so children do not. */
 const Screen = ({
