@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"sync/atomic"
 
 	"github.com/jezek/xgb"
 	"github.com/jezek/xgb/xproto"
@@ -26,8 +25,7 @@ type Display struct {
 	atoms      map[string]xproto.Atom
 	xkb        xkbExtension
 
-	lockers       lockerSet
-	isKeymapStale atomic.Bool
+	lockers lockerSet
 	// activeWindowChanges holds at most one signal.
 	activeWindowChanges chan struct{}
 	disconnected        chan struct{}
@@ -86,8 +84,6 @@ func (d *Display) dispatchEvents() {
 				return
 			}
 			slog.Warn("X request failed", "error", requestError)
-		case xkbEvent:
-			d.isKeymapStale.Store(true)
 		case xproto.MapNotifyEvent:
 			if event.OverrideRedirect {
 				d.checkLocker(event.Window)

@@ -12,18 +12,25 @@ import (
 	"maccontrolpad/companion/internal/keyboard"
 )
 
-// spareKeyLifetime is how long after their last use the spare keys are unassigned.
-const spareKeyLifetime = 10 * time.Second
+const (
+	// spareKeyLifetime is how long after their last use the spare keys are unassigned.
+	spareKeyLifetime = 10 * time.Second
+	// stateLifetime lets the keys of a shortcut, or of a burst, share one round trip to the server.
+	stateLifetime = time.Millisecond
+)
 
 // Keyboard is a keyboard.Driver.
 type Keyboard struct {
 	display *Display
 
 	// mutex keeps restoreTimer's goroutine apart from the callers.
-	mutex        sync.Mutex
-	keymap       *keymap
-	spareKeys    spareKeys
-	restoreTimer *time.Timer
+	mutex  sync.Mutex
+	keymap *keymap
+	// state is the server's state for which keymap was created.
+	state          keyboardState
+	stateExpiresAt time.Time
+	spareKeys      spareKeys
+	restoreTimer   *time.Timer
 	// pressedKeycodes lets a key-up release what its key-down pressed, even after a layout change.
 	pressedKeycodes map[keyboard.Key][]xproto.Keycode
 	// holderCounts is needed because "ctrl" and "cmd" are one keycode.
@@ -80,20 +87,24 @@ func (k *Keyboard) PostKey(event keyboard.Event) error {
 	return k.pressKeycodes(keycodes)
 }
 
+// refreshKeymap asks the server, because a press can arrive before the event of a layout switch does.
 func (k *Keyboard) refreshKeymap() error {
-	if isStale := k.display.isKeymapStale.Swap(false); !isStale && k.keymap != nil {
+	now := time.Now()
+	if now.Before(k.stateExpiresAt) && k.state.eventCount == xkbEventCount.Load() {
 		return nil
 	}
-	k.keymap = nil
 	state, err := k.display.xkb.readState()
 	if err != nil {
 		return err
 	}
-	keys, err := k.display.xkb.readSymbols()
-	if err != nil {
-		return err
+	if k.keymap == nil || state != k.state {
+		keys, err := k.display.xkb.readSymbols()
+		if err != nil {
+			return err
+		}
+		k.keymap = createKeymap(k.spareKeys.claimKeys(keys), state.groupIndex)
 	}
-	k.keymap = createKeymap(k.spareKeys.claimKeys(keys), state.groupIndex)
+	k.state, k.stateExpiresAt = state, now.Add(stateLifetime)
 	return nil
 }
 
@@ -132,6 +143,9 @@ func (k *Keyboard) resolveKeysyms(keysyms ...uint32) (keycodes []xproto.Keycode,
 
 func (k *Keyboard) pressKeycodes(keycodes []xproto.Keycode) (err error) {
 	for _, keycode := range keycodes {
+		if k.keymap.groupSwitchKeycodes[keycode] {
+			k.stateExpiresAt = time.Time{}
+		}
 		k.holderCounts[keycode]++
 		if k.holderCounts[keycode] == 1 {
 			k.spareKeys.recordPress(keycode)

@@ -1,6 +1,8 @@
 package x11
 
 import (
+	"slices"
+
 	"github.com/jezek/xgb/xproto"
 
 	"maccontrolpad/companion/internal/keyboard"
@@ -25,11 +27,14 @@ type keymap struct {
 	layout keyboard.Layout
 	// keycodeByKeysym holds the keysyms that need no modifier.
 	keycodeByKeysym map[uint32]xproto.Keycode
+	// groupSwitchKeycodes holds the keys that can select another of the user's layouts.
+	groupSwitchKeycodes map[xproto.Keycode]bool
 }
 
 func createKeymap(keys []keySymbols, groupIndex int) *keymap {
-	created := &keymap{keycodeByKeysym: map[uint32]xproto.Keycode{}}
+	created := &keymap{keycodeByKeysym: map[uint32]xproto.Keycode{}, groupSwitchKeycodes: map[xproto.Keycode]bool{}}
 	for _, key := range keys {
+		created.groupSwitchKeycodes[key.keycode] = slices.ContainsFunc(slices.Concat(key.groups...), isGroupSwitch)
 		if keysym := key.findKeysym(groupIndex, 0); keysym != 0 && created.keycodeByKeysym[keysym] == 0 {
 			created.keycodeByKeysym[keysym] = key.keycode
 		}

@@ -3,7 +3,10 @@ package x11
 import "unicode"
 
 const (
-	keysymLevel3Shift = 0xfe03
+	keysymLevel3Shift   = 0xfe03
+	keysymGroupLatch    = 0xfe06
+	keysymLastGroupLock = 0xfe0f
+	keysymModeSwitch    = 0xff7e
 	// unicodeKeysymBase plus a code point is the keysym of a character beyond Latin-1.
 	unicodeKeysymBase = 0x01000000
 )
@@ -29,6 +32,10 @@ var keysymByName = map[string]uint32{
 	"brightnessup": 0x1008ff02, "brightnessdown": 0x1008ff03,
 	"volumedown": 0x1008ff11, "mute": 0x1008ff12, "volumeup": 0x1008ff13,
 	"playpause": 0x1008ff14, "previoustrack": 0x1008ff16, "nexttrack": 0x1008ff17,
+}
+
+func isGroupSwitch(keysym uint32) bool {
+	return keysym == keysymModeSwitch || (keysym >= keysymGroupLatch && keysym <= keysymLastGroupLock)
 }
 
 func convertCharacterToKeysym(character rune) uint32 {

@@ -18,11 +18,10 @@ const allModifiers = keyboard.Control | keyboard.Alt | keyboard.Shift | keyboard
 func (k *Keyboard) PostText(text string) (err error) {
 	k.mutex.Lock()
 	defer k.mutex.Unlock()
-	state, err := k.display.xkb.readState()
-	if err != nil {
+	if err := k.refreshKeymap(); err != nil {
 		return err
 	}
-	if state.isCapsLocked {
+	if k.state.isCapsLocked {
 		if err := k.display.xkb.setCapsLock(false); err != nil {
 			return err
 		}
@@ -36,9 +35,6 @@ func (k *Keyboard) PostText(text string) (err error) {
 }
 
 func (k *Keyboard) typeCharacters(text string) error {
-	if err := k.refreshKeymap(); err != nil {
-		return err
-	}
 	for batch := range slices.Chunk([]rune(text), max(k.spareKeys.countFreeKeys(k.holderCounts), 1)) {
 		if err := k.typeBatch(batch); err != nil {
 			return err

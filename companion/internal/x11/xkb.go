@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"slices"
 	"sync"
+	"sync/atomic"
 
 	"github.com/jezek/xgb"
 	"github.com/jezek/xgb/xproto"
@@ -46,6 +47,15 @@ func (e xkbEvent) String() string { return xkbName + " event" }
 
 var registerXKBEvent sync.Once
 
+// xkbEventCount is global because xgb's table of event decoders is.
+var xkbEventCount atomic.Uint64
+
+// decodeXKBEvent runs before xgb delivers any later reply, which is not true of Display.dispatchEvents.
+func decodeXKBEvent(encoded []byte) xgb.Event {
+	xkbEventCount.Add(1)
+	return xkbEvent(encoded)
+}
+
 type xkbExtension struct {
 	connection *xgb.Conn
 	opcode     byte
@@ -55,6 +65,8 @@ type keyboardState struct {
 	// groupIndex selects one of the user's layouts.
 	groupIndex   int
 	isCapsLocked bool
+	// eventCount includes every xkbEvent that the server sent before this state.
+	eventCount uint64
 }
 
 // keySymbols holds a key's keysyms by group and then by shift level.
@@ -71,9 +83,7 @@ func openXKB(connection *xgb.Conn) (xkbExtension, error) {
 	if !reply.Present {
 		return xkbExtension{}, errors.New("the X server has no " + xkbName + " extension")
 	}
-	registerXKBEvent.Do(func() {
-		xgb.NewEventFuncs[int(reply.FirstEvent)] = func(encoded []byte) xgb.Event { return xkbEvent(encoded) }
-	})
+	registerXKBEvent.Do(func() { xgb.NewEventFuncs[int(reply.FirstEvent)] = decodeXKBEvent })
 	x := xkbExtension{connection: connection, opcode: reply.MajorOpcode}
 	const majorVersion, minorVersion = 1, 0
 	if _, err := x.sendRequest(xkbUseExtension, true, majorVersion, minorVersion).Reply(); err != nil {
@@ -106,6 +116,7 @@ func (x xkbExtension) readState() (keyboardState, error) {
 	return keyboardState{
 		groupIndex:   int(reply[stateGroupOffset]),
 		isCapsLocked: reply[stateLockedModifiersOffset]&xproto.ModMaskLock != 0,
+		eventCount:   xkbEventCount.Load(),
 	}, nil
 }
 

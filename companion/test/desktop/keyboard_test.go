@@ -55,6 +55,14 @@ func TestShortcutFollowsASwitchBetweenTwoLayouts(t *testing.T) {
 	require.EqualValues(t, keycodeQ, receiveValue(t, editor.keyPresses).keycode)
 }
 
+func TestMacroFollowsTheLayoutThatItsPreviousStepSelected(t *testing.T) {
+	d, deck := startDesktopWithDeck(t)
+	editor := d.openWindow("Editor")
+	d.runProgram("setxkbmap", "us,fr", "-option", "grp:alt_shift_toggle")
+	requireSuccess(t, deck.RunAction("macro", `{"steps":[{"type":"key","value":"alt+shift"},{"type":"key","value":"cmd+a"}]}`))
+	require.EqualValues(t, keycodeQ, receiveValue(t, editor.keyPresses).keycode)
+}
+
 func (d *desktop) tapCapsLock() {
 	const capsLockKeycode = 66
 	connection, err := xgb.NewConnDisplay(d.display)
