@@ -6,7 +6,7 @@ import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useIsRightToLeft } from '../hooks/useIsRightToLeft';
 import { useTokens } from '../hooks/useTokens';
 import { applyAlpha } from '../utils/color';
-import { IsInSheetContext } from './Sheet';
+import { IsInSheetContext } from './SheetPanel';
 
 // iOS makes selectionColor translucent itself. Android draws it unchanged behind the selected text.
 const SELECTION_ALPHA = Platform.OS === 'android' ? 0.3 : 1;

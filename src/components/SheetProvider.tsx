@@ -1,35 +1,88 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { SheetStackContext } from '../hooks/useSheetStack';
+import {
+  SheetStackContext,
+  type SheetContent,
+  type SheetStack,
+} from '../hooks/useSheetStack';
+import SheetLayer from './SheetLayer';
+import { COVERED_PROPS } from './SheetPanel';
 
 interface SheetProviderProps {
   children: ReactNode;
 }
 
-/** View ignores aria-modal, so everything below the top sheet must hide itself. */
-export const COVERED_PROPS = {
-  accessibilityElementsHidden: true,
-  importantForAccessibility: 'no-hide-descendants',
-} as const;
+interface SheetEntry {
+  id: string;
+  content: SheetContent;
+  /** Both `closed` and `dismissed` are exiting. The owner of a `dismissed` sheet still has it open. */
+  status: 'open' | 'closed' | 'dismissed';
+}
 
-/** Draws the open sheets above `children`, which they hide from screen readers. */
+function updateEntry(
+  entries: SheetEntry[],
+  id: string,
+  change: Partial<SheetEntry>,
+): SheetEntry[] {
+  return entries.map(entry =>
+    entry.id === id ? { ...entry, ...change } : entry,
+  );
+}
+
+/**
+ * Draws the sheets above `children`, which they hide from screen readers. BottomSheetModal cannot
+ * do this: it ignores present() while it closes, and dismiss() until its opening has begun.
+ */
 const SheetProvider = ({ children }: SheetProviderProps) => {
-  const [sheetIds, setSheetIds] = useState<string[]>([]);
-  const topSheetId = sheetIds.at(-1);
-  const stack = useMemo(() => ({ topSheetId, setSheetIds }), [topSheetId]);
+  const [entries, setEntries] = useState<SheetEntry[]>([]);
+  const topEntry = entries.filter(({ status }) => status === 'open').at(-1);
+
+  const stack = useMemo<SheetStack>(
+    () => ({
+      showSheet: (id, content) =>
+        setEntries(current =>
+          current.some(entry => entry.id === id)
+            ? updateEntry(current, id, { content })
+            : [...current, { id, content, status: 'open' }],
+        ),
+      closeSheet: id =>
+        setEntries(current => updateEntry(current, id, { status: 'closed' })),
+      dismissSheets: () =>
+        setEntries(current =>
+          current.map(entry =>
+            entry.status === 'open' ? { ...entry, status: 'dismissed' } : entry,
+          ),
+        ),
+    }),
+    [],
+  );
+
+  const removeEntry = ({ id, status, content }: SheetEntry) => {
+    setEntries(current => current.filter(entry => entry.id !== id));
+    if (status === 'dismissed') {
+      content.onClose();
+    }
+  };
+
   return (
     <SheetStackContext value={stack}>
-      <BottomSheetModalProvider>
-        <View
-          // A change of flattening would move the native screens to another parent.
-          collapsable={false}
-          {...(topSheetId && COVERED_PROPS)}
-          style={styles.screens}
-        >
-          {children}
-        </View>
-      </BottomSheetModalProvider>
+      <View
+        // A change of flattening would move the native screens to another parent.
+        collapsable={false}
+        {...(topEntry && COVERED_PROPS)}
+        style={styles.screens}
+      >
+        {children}
+      </View>
+      {entries.map(entry => (
+        <SheetLayer
+          key={entry.id}
+          content={entry.content}
+          isTop={entry === topEntry}
+          isExiting={entry.status !== 'open'}
+          onExited={() => removeEntry(entry)}
+        />
+      ))}
     </SheetStackContext>
   );
 };

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { MINUTE_MS } from '../constants/time';
 import {
@@ -9,6 +8,7 @@ import {
 import type { RootState } from '../store/types';
 import { useAppSelector } from './useAppSelector';
 import { useRuntime } from './useRuntime';
+import { useSheetStack } from './useSheetStack';
 
 /** Returns null while the screensaver must not start. */
 function selectIdleTimeoutMinutes(state: RootState): number | null {
@@ -22,7 +22,7 @@ export function useIdleScreensaver(): void {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { activity } = useRuntime();
-  const { dismissAll: dismissSheets } = useBottomSheetModal();
+  const { dismissSheets } = useSheetStack();
   const timeoutMinutes = useAppSelector(selectIdleTimeoutMinutes);
 
   useEffect(() => {

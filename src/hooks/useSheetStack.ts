@@ -1,35 +1,35 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useId,
-  type Dispatch,
-  type SetStateAction,
-} from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 
-interface SheetStack {
-  topSheetId: string | undefined;
-  /** Updates the ids of the open sheets, which are ordered from bottom to top. */
-  setSheetIds: Dispatch<SetStateAction<string[]>>;
+export interface SheetContent {
+  title: string;
+  /**
+   * `content` fits its children and scrolls them. `full` has a fixed height, and its children
+   * scroll themselves with BottomSheetScrollView or BottomSheetFlatList.
+   */
+  size?: 'content' | 'full';
+  /** The sheet's buttons. A `full` sheet keeps them at its bottom edge. */
+  footer?: ReactNode;
+  /** Leaves a sub-view. It adds a Back button and receives Android's Back. */
+  onBack?(): void;
+  /** The user dismissed the sheet. The owner must set isOpen to false. */
+  onClose(): void;
+  children?: ReactNode;
+}
+
+export interface SheetStack {
+  /** Adds a sheet on top, or updates the one that has `sheetId`. */
+  showSheet(sheetId: string, content: SheetContent): void;
+  closeSheet(sheetId: string): void;
+  /** Uncovers the screen. Once a sheet has exited, its owner receives onClose if isOpen is still true. */
+  dismissSheets(): void;
 }
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
 
-/** Keeps the calling sheet on the stack while `isOpen`, and returns whether it is the top one. */
-export function useSheetStack(isOpen: boolean): boolean {
+export function useSheetStack(): SheetStack {
   const stack = useContext(SheetStackContext);
   if (!stack) {
     throw new Error('useSheetStack requires a SheetProvider');
   }
-  const { topSheetId, setSheetIds } = stack;
-  const sheetId = useId();
-
-  useEffect(() => {
-    if (isOpen) {
-      setSheetIds(ids => [...ids, sheetId]);
-      return () => setSheetIds(ids => ids.filter(id => id !== sheetId));
-    }
-  }, [isOpen, sheetId, setSheetIds]);
-
-  return topSheetId === sheetId;
+  return stack;
 }

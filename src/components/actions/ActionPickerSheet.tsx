@@ -40,12 +40,9 @@ const ActionPickerSheet = ({
   const createMacro = useMacroCreation(toggleName, onSelect);
   const [selectedKind, setSelectedKind] = useState<ActionKind | null>(null);
   const [wasOpen, setWasOpen] = useState(isOpen);
-  // The reset is on opening, so that the content does not change while the sheet slides away.
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);
-    if (isOpen) {
-      setSelectedKind(null);
-    }
+    setSelectedKind(null);
   }
   const kinds = KINDS_BY_USAGE[usage];
   const kind = kinds.length === 1 ? kinds[0] : selectedKind;

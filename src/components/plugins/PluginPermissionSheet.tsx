@@ -1,8 +1,8 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useSheetStack } from '../../hooks/useSheetStack';
 import { selectPluginById } from '../../store/plugins/selectors';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -15,7 +15,7 @@ import { usePluginRequirement } from './usePluginRequirement';
 const PluginPermissionSheet = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dismissAll } = useBottomSheetModal();
+  const { dismissSheets } = useSheetStack();
   const { requirement, isPending, dismiss } = usePluginRequirement();
   const plugin = useAppSelector(
     state => requirement && selectPluginById(state, requirement.pluginId),
@@ -31,7 +31,7 @@ const PluginPermissionSheet = () => {
 
   const handleOpen = () => {
     // The action can come from another sheet, which would cover the plugin's screen.
-    dismissAll();
+    dismissSheets();
     navigation.navigate('PluginDetail', { pluginId, permissionKey });
   };
 

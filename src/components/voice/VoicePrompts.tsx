@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -15,11 +14,6 @@ const VoicePrompts = () => {
   const session = useAppSelector(selectVoiceSession);
   const pendingCommand =
     session.phase === 'needsConfirmation' ? session.command : null;
-  // The name stays on the sheet during its closing animation.
-  const [name, setName] = useState('');
-  if (pendingCommand && pendingCommand.name !== name) {
-    setName(pendingCommand.name);
-  }
 
   const handleCancel = () => dispatch(setVoiceSession({ phase: 'idle' }));
   const handleConsent = () => {
@@ -31,7 +25,7 @@ const VoicePrompts = () => {
     <>
       <ConfirmSheet
         isOpen={pendingCommand !== null}
-        title={t('voice.confirm.title', { name })}
+        title={t('voice.confirm.title', { name: pendingCommand?.name })}
         message={t('voice.confirm.message')}
         confirmLabel={t('voice.confirm.run')}
         onConfirm={() =>

@@ -8,7 +8,7 @@ interface Confirmation {
   onConfirm?(): void;
 }
 
-/** Drives one ConfirmSheet for all of the screen's questions. The text stays while the sheet closes. */
+/** Drives one ConfirmSheet for all of the screen's questions. */
 export function useConfirmation() {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);

@@ -21,13 +21,13 @@ interface RestoreSheetProps {
 const RestoreSheet = ({ snapshot, restore }: RestoreSheetProps) => {
   const { t } = useTranslation();
   const time = useSnapshotTime(snapshot);
-  const { isOpen, isRunning, result, confirmRestore, closeSheet } = restore;
+  const { isRunning, result, confirmRestore, closeSheet } = restore;
 
   if (result?.ok) {
     const { addedCounts, unreadableCount } = result.data;
     return (
       <Sheet
-        isOpen={isOpen}
+        isOpen
         title={t(
           hasItems(addedCounts)
             ? 'backup.restore.added'
@@ -51,11 +51,7 @@ const RestoreSheet = ({ snapshot, restore }: RestoreSheetProps) => {
     );
   }
   return (
-    <Sheet
-      isOpen={isOpen}
-      title={t('backup.restore.title')}
-      onClose={closeSheet}
-    >
+    <Sheet isOpen title={t('backup.restore.title')} onClose={closeSheet}>
       <Text variant="label" style={styles.centered}>
         {`${time} · ${snapshot.deviceName}`}
       </Text>

@@ -5,9 +5,8 @@ import type { Snapshot } from '../../types/backup';
 import type { Result } from '../../types/result';
 
 interface RestoreState {
-  /** Stays set after the sheet is dismissed, because the sheet still slides away. */
+  /** Set while the sheet is open. */
   snapshot?: Snapshot;
-  isOpen: boolean;
   isRunning?: boolean;
   result?: Result<RestoreReport>;
 }
@@ -17,16 +16,16 @@ export type Restore = ReturnType<typeof useRestore>;
 /** `onFailure` lets the screen reload its list, in which the snapshot may no longer be. */
 export function useRestore(onFailure: () => void) {
   const dispatch = useAppDispatch();
-  const [state, setState] = useState<RestoreState>({ isOpen: false });
+  const [state, setState] = useState<RestoreState>({});
   return {
     ...state,
-    openSheet: (snapshot: Snapshot) => setState({ snapshot, isOpen: true }),
-    closeSheet: () => setState(current => ({ ...current, isOpen: false })),
+    openSheet: (snapshot: Snapshot) => setState({ snapshot }),
+    closeSheet: () => setState({}),
     async confirmRestore(snapshot: Snapshot) {
-      setState({ snapshot, isOpen: true, isRunning: true });
+      setState({ snapshot, isRunning: true });
       const result = await dispatch(restoreSnapshot(snapshot));
       // A sheet that was dismissed meanwhile opens again, so that no outcome goes unreported.
-      setState({ snapshot, isOpen: true, result });
+      setState({ snapshot, result });
       if (!result.ok) {
         onFailure();
       }

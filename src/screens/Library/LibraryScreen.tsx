@@ -24,7 +24,6 @@ const LibraryScreen = ({ navigation }: ScreenProps<'Library'>) => {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const [filter, setFilter] = useState<LibraryFilter>('all');
-  // The layout stays selected after its sheet is dismissed, because the sheet still slides away.
   const [selectedLayout, setSelectedLayout] = useState<Layout | null>(null);
   const [openSheet, setOpenSheet] = useState<'preview' | 'apps' | null>(null);
 

@@ -28,7 +28,7 @@ const MacrosScreen = ({ navigation }: ScreenProps<'Macros'>) => {
   const macros = useAppSelector(selectMacros);
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
-  // The macro outlasts isOpen, so that the menu keeps its content while it closes.
+  // The macro outlasts isOpen, because the menu opens further sheets for it.
   const [menu, setMenu] = useState<{ macro: Macro; isOpen: boolean }>();
 
   const createMacro = (name: string, steps: Step[] = []) =>

@@ -98,7 +98,7 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
               ? t(`voice.editor.${error}`)
               : null
           }
-          // The sheet's portal renders one pass later, which would move the caret of a controlled field.
+          // SheetProvider renders one pass later, which would move the caret of a controlled field.
           defaultValue={draft.phrase}
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"

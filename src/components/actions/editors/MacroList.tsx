@@ -1,7 +1,7 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useSheetStack } from '../../../hooks/useSheetStack';
 import { selectMacros } from '../../../store/macros/selectors';
 import Chip from '../../Chip';
 import ChipGroup from '../../ChipGroup';
@@ -12,13 +12,13 @@ import type { KindEditorProps } from './types';
 const MacroList = ({ draft, onChange, onCreateMacro }: KindEditorProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dismissAll } = useBottomSheetModal();
+  const { dismissSheets } = useSheetStack();
   const macros = useAppSelector(selectMacros);
   if (macros.length === 0) {
     return <EmptyLibrary kind="macro" onAdd={onCreateMacro} />;
   }
   const editMacro = (macroId: string) => {
-    dismissAll();
+    dismissSheets();
     navigation.navigate('MacroEditor', { macroId });
   };
   return (

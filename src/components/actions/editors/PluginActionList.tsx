@@ -1,7 +1,7 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useSheetStack } from '../../../hooks/useSheetStack';
 import { selectPlugins } from '../../../store/plugins/selectors';
 import { isActionSuitable } from '../../../utils/actions/actionUsage';
 import ChoiceList from './ChoiceList';
@@ -11,7 +11,7 @@ import type { Choice, EditorProps } from './types';
 const PluginActionList = ({ usage, draft, onChange }: EditorProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dismissAll } = useBottomSheetModal();
+  const { dismissSheets } = useSheetStack();
   const plugins = useAppSelector(selectPlugins);
   const choices = plugins
     .flatMap(({ id: pluginId, actions }) =>
@@ -23,7 +23,7 @@ const PluginActionList = ({ usage, draft, onChange }: EditorProps) => {
     )
     .filter(({ action }) => isActionSuitable(action, usage, plugins));
   const openPlugins = () => {
-    dismissAll();
+    dismissSheets();
     navigation.navigate('Plugins');
   };
   if (choices.length === 0) {

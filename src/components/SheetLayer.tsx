@@ -1,0 +1,116 @@
+import { useEffect } from 'react';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { SPRING } from '../constants/design';
+import { createThemedStyles } from '../hooks/createThemedStyles';
+import type { SheetContent } from '../hooks/useSheetStack';
+import { useStableCallback } from '../hooks/useStableCallback';
+import { useWindowLayout } from '../hooks/useWindowLayout';
+import SheetPanel from './SheetPanel';
+
+interface SheetLayerProps {
+  content: SheetContent;
+  isTop: boolean;
+  isExiting: boolean;
+  onExited(): void;
+}
+
+/** Ends without the invisible tail of the spring, during which the screen would take no touch. */
+const EXIT_SPRING = { ...SPRING.sheet, energyThreshold: 1e-5 };
+
+/** A sheet and its backdrop. It animates its own exit, which no gesture or resize can interrupt. */
+const SheetLayer = ({
+  content,
+  isTop,
+  isExiting,
+  onExited,
+}: SheetLayerProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { height } = useWindowLayout();
+  const panelIndex = useSharedValue(-1);
+  const panelTop = useSharedValue(height);
+  const exitProgress = useSharedValue(0);
+  const handleExited = useStableCallback(onExited);
+  const handleBack = useStableCallback(content.onBack ?? content.onClose);
+  const handleClose = useStableCallback(() => {
+    if (!isExiting) {
+      content.onClose();
+    }
+  });
+
+  useEffect(() => {
+    if (isExiting) {
+      exitProgress.set(
+        withSpring(1, EXIT_SPRING, () => scheduleOnRN(handleExited)),
+      );
+    }
+  }, [exitProgress, handleExited, isExiting]);
+
+  useEffect(() => {
+    if (!isTop) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [handleBack, isTop]);
+
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: (panelIndex.get() + 1) * (1 - exitProgress.get()),
+  }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: exitProgress.get() * (height - panelTop.get()) }],
+  }));
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}
+      >
+        <Pressable
+          accessible={isTop}
+          focusable={false}
+          role="button"
+          aria-label={t('common.close')}
+          onPress={handleClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.panel, slideStyle]}
+      >
+        <SheetPanel
+          {...content}
+          isTop={isTop}
+          animatedIndex={panelIndex}
+          animatedPosition={panelTop}
+          onClose={handleClose}
+        />
+      </Animated.View>
+      {/* Takes the second tap of a double tap, which would repeat a command or press a deck key. */}
+      {isExiting && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { overflow: 'hidden' },
+  backdrop: { backgroundColor: colors.backdrop },
+  panel: { pointerEvents: 'box-none' },
+}));
+
+export default SheetLayer;
