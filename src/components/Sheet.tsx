@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useSheetStack, type SheetContent } from '../hooks/useSheetStack';
 
@@ -11,9 +11,12 @@ const OpenSheet = (content: SheetContent) => {
   const { showSheet, closeSheet } = useSheetStack();
   const sheetId = useId();
 
-  useEffect(() => showSheet(sheetId, content), [content, sheetId, showSheet]);
+  useLayoutEffect(
+    () => showSheet(sheetId, content),
+    [content, sheetId, showSheet],
+  );
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     Keyboard.dismiss();
     return () => {
       Keyboard.dismiss();

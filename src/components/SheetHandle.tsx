@@ -5,7 +5,7 @@ import { createThemedStyles } from '../hooks/createThemedStyles';
 /** Replaces the library's handle, which screen readers announce as a slider, in English. */
 const SheetHandle = () => {
   const styles = useStyles();
-  return <View style={styles.handle} />;
+  return <View testID="sheet-handle" style={styles.handle} />;
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -78,19 +78,15 @@ const SheetLayer = ({
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}
-      >
+      />
+      <Animated.View style={[StyleSheet.absoluteFill, slideStyle]}>
         <Pressable
           accessible={isTop}
-          focusable={false}
           role="button"
           aria-label={t('common.close')}
           onPress={handleClose}
           style={StyleSheet.absoluteFill}
         />
-      </Animated.View>
-      <Animated.View
-        style={[StyleSheet.absoluteFill, styles.panel, slideStyle]}
-      >
         <SheetPanel
           {...content}
           isTop={isTop}
@@ -110,7 +106,6 @@ const SheetLayer = ({
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { overflow: 'hidden' },
   backdrop: { backgroundColor: colors.backdrop },
-  panel: { pointerEvents: 'box-none' },
 }));
 
 export default SheetLayer;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 /**
- * Returns the latest typed text until `value` has caught up with it. A sheet's portal passes new
- * props late, and a controlled input whose value lags loses characters and its cursor position.
+ * Returns the latest typed text until `value` has caught up with it. SheetProvider passes new
+ * props one render late, and a controlled input whose value lags loses characters and its cursor position.
  */
 export function useImmediateText(
   value: string,
