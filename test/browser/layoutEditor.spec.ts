@@ -1,4 +1,5 @@
 import { buildFrontLayout, CONTROLS } from '../deckLayouts';
+import { ActionPicker } from '../harness/ActionPicker';
 import { VIEWPORTS } from '../harness/environment';
 import { expect, test } from '../harness/layoutFixtures';
 import { PluginScreens, SAMPLE_FILE_NAME } from '../harness/PluginScreens';
@@ -124,6 +125,23 @@ test.describe('editing a user layout', () => {
     await page.setViewportSize(VIEWPORTS.phoneLandscape);
     await screens.waitUntilSheetsClose();
     await expect(screens.getField('Label')).toHaveValue('Clone');
+  });
+
+  test('the action picker stays on top after a rotation and its reversal', async ({
+    app,
+    page,
+    screens,
+  }) => {
+    const picker = new ActionPicker(app);
+    await screens.inspectControl('Copy');
+    await picker.getChoice('Shortcut').click();
+
+    await page.setViewportSize(VIEWPORTS.phoneLandscape);
+    await expect(app.getButton('Edit')).not.toBeAttached();
+    await page.setViewportSize(VIEWPORTS.phone);
+    await expect(app.getButton('Edit')).toBeAttached();
+
+    await expect(picker.sheet).toHaveAccessibleName('What should this key do?');
   });
 });
 

@@ -32,6 +32,10 @@ const Editor = ({ initialLayout, isNew }: EditorProps) => {
   const [canvasSize, handleCanvasLayout] = useMeasuredSize();
   const hasSideColumn = isTablet || isLandscape;
   const hasBottomBar = !isPhoneLandscape;
+  // The side column replaces the inspector's sheet, which would reopen above the action picker.
+  if (hasSideColumn && editor.isInspectorOpen) {
+    editor.closeInspector();
+  }
   const buttons = (
     <View style={styles.buttons}>
       <HistoryButtons {...editor} />
