@@ -1,3 +1,4 @@
+import { buildFrontLayout, CONTROLS } from '../deckLayouts';
 import { APPS } from '../harness/StandInComputer';
 import { expect, test } from '../harness/widgetFixtures';
 import { buildVoiceCommand } from '../widgetBuilders';
@@ -190,4 +191,24 @@ test('a suggested key gives its action to a new phrase', async ({
   await expect(page.getByRole('button', { name: 'Grab this' })).toContainText(
     '⌘C',
   );
+});
+
+test('the examples of spoken keys omit a hold key', async ({
+  app,
+  page,
+  voice,
+}) => {
+  await app.launchPaired({
+    layouts: [
+      buildFrontLayout([
+        CONTROLS.pressKey,
+        CONTROLS.holdKey,
+        CONTROLS.repeatKey,
+      ]),
+    ],
+  });
+
+  await voice.openCommands();
+
+  await expect(page.getByText('“Copy” · “Nudge”')).toBeVisible();
 });

@@ -23,7 +23,10 @@ const EXAMPLE_COUNT = 3;
 const VoiceGuide = () => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const keyCommands = useAppSelector(selectKeyCommands);
+  // A spoken command cannot keep a key down.
+  const keyCommands = useAppSelector(selectKeyCommands).filter(
+    ({ control }) => control.behavior !== 'hold',
+  );
   const macroCommands = useAppSelector(selectMacroCommands);
   const allowsOnline = useAppSelector(selectAllowsOnlineRecognition);
   const formatExamples = (commands: SpokenCommand[]) =>
