@@ -1,6 +1,11 @@
-import { useId, useLayoutEffect } from 'react';
+import { useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { useSheetStack, type SheetContent } from '../hooks/useSheetStack';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  IsSheetSuspendedContext,
+  useSheetStack,
+  type SheetContent,
+} from '../hooks/useSheetStack';
 
 interface SheetProps extends SheetContent {
   isOpen: boolean;
@@ -10,24 +15,30 @@ interface SheetProps extends SheetContent {
 const OpenSheet = (content: SheetContent) => {
   const { showSheet, closeSheet } = useSheetStack();
   const sheetId = useId();
+  const isScreenFocused = useIsFocused();
+  const isSuspended = useContext(IsSheetSuspendedContext) || !isScreenFocused;
 
   useLayoutEffect(
-    () => showSheet(sheetId, content),
-    [content, sheetId, showSheet],
+    () => showSheet(sheetId, content, isSuspended),
+    [content, isSuspended, sheetId, showSheet],
   );
 
+  useLayoutEffect(() => () => closeSheet(sheetId), [closeSheet, sheetId]);
+
   useLayoutEffect(() => {
-    Keyboard.dismiss();
-    return () => {
+    if (!isSuspended) {
       Keyboard.dismiss();
-      closeSheet(sheetId);
-    };
-  }, [closeSheet, sheetId]);
+      return () => Keyboard.dismiss();
+    }
+  }, [isSuspended]);
 
   return null;
 };
 
-/** The one modal of the app. SheetProvider draws it, and keeps its last open content while it exits. */
+/**
+ * The one modal of the app. SheetProvider draws it, and keeps its last open content while it exits.
+ * While another screen covers its own, it is hidden and keeps its state.
+ */
 const Sheet = ({ isOpen, ...content }: SheetProps) =>
   isOpen && <OpenSheet {...content} />;
 

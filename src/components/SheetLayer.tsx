@@ -9,7 +9,10 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPRING } from '../constants/design';
 import { createThemedStyles } from '../hooks/createThemedStyles';
-import type { SheetContent } from '../hooks/useSheetStack';
+import {
+  IsSheetSuspendedContext,
+  type SheetContent,
+} from '../hooks/useSheetStack';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import SheetPanel from './SheetPanel';
@@ -18,6 +21,7 @@ interface SheetLayerProps {
   content: SheetContent;
   isTop: boolean;
   isExiting: boolean;
+  isSuspended: boolean;
   onExited(): void;
 }
 
@@ -29,6 +33,7 @@ const SheetLayer = ({
   content,
   isTop,
   isExiting,
+  isSuspended,
   onExited,
 }: SheetLayerProps) => {
   const { t } = useTranslation();
@@ -50,8 +55,10 @@ const SheetLayer = ({
       exitProgress.set(
         withSpring(1, EXIT_SPRING, () => scheduleOnRN(handleExited)),
       );
+    } else {
+      exitProgress.set(withSpring(isSuspended ? 1 : 0, EXIT_SPRING));
     }
-  }, [exitProgress, handleExited, isExiting]);
+  }, [exitProgress, handleExited, isExiting, isSuspended]);
 
   useEffect(() => {
     if (!isTop) {
@@ -75,7 +82,14 @@ const SheetLayer = ({
   }));
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View
+      aria-hidden={isSuspended}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.layer,
+        isSuspended && styles.suspended,
+      ]}
+    >
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}
       />
@@ -87,13 +101,15 @@ const SheetLayer = ({
           onPress={handleClose}
           style={StyleSheet.absoluteFill}
         />
-        <SheetPanel
-          {...content}
-          isTop={isTop}
-          animatedIndex={panelIndex}
-          animatedPosition={panelTop}
-          onClose={handleClose}
-        />
+        <IsSheetSuspendedContext value={isSuspended}>
+          <SheetPanel
+            {...content}
+            isTop={isTop}
+            animatedIndex={panelIndex}
+            animatedPosition={panelTop}
+            onClose={handleClose}
+          />
+        </IsSheetSuspendedContext>
       </Animated.View>
       {/* Takes the second tap of a double tap, which would repeat a command or press a deck key. */}
       {isExiting && (
@@ -105,6 +121,7 @@ const SheetLayer = ({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { overflow: 'hidden' },
+  suspended: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.backdrop },
 }));
 

@@ -15,6 +15,7 @@ interface SheetProviderProps {
 interface SheetEntry {
   id: string;
   content: SheetContent;
+  isSuspended: boolean;
   /** Both `closed` and `dismissed` are exiting. The owner of a `dismissed` sheet still has it open. */
   status: 'open' | 'closed' | 'dismissed';
 }
@@ -35,15 +36,17 @@ function updateEntry(
  */
 const SheetProvider = ({ children }: SheetProviderProps) => {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
-  const topEntry = entries.filter(({ status }) => status === 'open').at(-1);
+  const topEntry = entries
+    .filter(({ status, isSuspended }) => status === 'open' && !isSuspended)
+    .at(-1);
 
   const stack = useMemo<SheetStack>(
     () => ({
-      showSheet: (id, content) =>
+      showSheet: (id, content, isSuspended) =>
         setEntries(current =>
           current.some(entry => entry.id === id)
-            ? updateEntry(current, id, { content })
-            : [...current, { id, content, status: 'open' }],
+            ? updateEntry(current, id, { content, isSuspended })
+            : [...current, { id, content, isSuspended, status: 'open' }],
         ),
       closeSheet: id =>
         setEntries(current => updateEntry(current, id, { status: 'closed' })),
@@ -80,6 +83,7 @@ const SheetProvider = ({ children }: SheetProviderProps) => {
           content={entry.content}
           isTop={entry === topEntry}
           isExiting={entry.status !== 'open'}
+          isSuspended={entry.isSuspended}
           onExited={() => removeEntry(entry)}
         />
       ))}

@@ -17,14 +17,17 @@ export interface SheetContent {
 }
 
 export interface SheetStack {
-  /** Adds a sheet on top, or updates the one that has `sheetId`. */
-  showSheet(sheetId: string, content: SheetContent): void;
+  /** Adds a sheet on top, or updates the one that has `sheetId`. A suspended sheet is hidden and stays mounted. */
+  showSheet(sheetId: string, content: SheetContent, isSuspended: boolean): void;
   closeSheet(sheetId: string): void;
   /** Uncovers the screen. Once a sheet has exited, its owner receives onClose if isOpen is still true. */
   dismissSheets(): void;
 }
 
 export const SheetStackContext = createContext<SheetStack | null>(null);
+
+/** A sheet's content is drawn outside its screen, so a nested sheet reads this instead of the screen's focus. */
+export const IsSheetSuspendedContext = createContext(false);
 
 export function useSheetStack(): SheetStack {
   const stack = useContext(SheetStackContext);

@@ -32,6 +32,20 @@ test('a macro that is made from the picker becomes the action of its key', async
   await expect.poll(() => computer.listEvents('text')).toEqual(['Hello']);
 });
 
+test('leaving a new macro without saving returns to the picker', async ({
+  app,
+}) => {
+  const picker = new ActionPicker(app);
+  await picker.launchEditor();
+  await picker.addControl('key');
+  await picker.openKind('macro');
+  await new MacroScreens(app).closeSheet('New macro');
+
+  await app.getButton('Back').click();
+
+  await expect(picker.sheet).toHaveAccessibleName('Macro');
+});
+
 test('a phrase keeps its text while its macro is made', async ({
   app,
   page,

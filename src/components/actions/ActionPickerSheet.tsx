@@ -23,7 +23,7 @@ interface ActionPickerSheetProps {
   /** The toggle that the key flips. A new macro starts with a branch for each of its states. */
   toggleName?: string;
   onSelect(action: Action, suggestion: ActionSuggestion): void;
-  /** Also called after a selection, and when the macro editor opens. */
+  /** Also called after a selection. */
   onClose(): void;
 }
 
@@ -37,7 +37,11 @@ const ActionPickerSheet = ({
   onClose,
 }: ActionPickerSheetProps) => {
   const { t } = useTranslation();
-  const createMacro = useMacroCreation(toggleName, onSelect);
+  const handleSubmit = (selected: Action, suggestion: ActionSuggestion) => {
+    onSelect(selected, suggestion);
+    onClose();
+  };
+  const createMacro = useMacroCreation(toggleName, handleSubmit);
   const [selectedKind, setSelectedKind] = useState<ActionKind | null>(null);
   const [wasOpen, setWasOpen] = useState(isOpen);
   if (isOpen !== wasOpen) {
@@ -66,10 +70,7 @@ const ActionPickerSheet = ({
           action={action}
           bundleId={bundleId}
           onCreateMacro={createMacro}
-          onSubmit={(selected, suggestion) => {
-            onSelect(selected, suggestion);
-            onClose();
-          }}
+          onSubmit={handleSubmit}
         />
       ) : (
         <View style={styles.kinds}>

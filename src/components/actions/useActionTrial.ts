@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useHaptics } from '../../hooks/useHaptics';
+import { IsSheetSuspendedContext } from '../../hooks/useSheetStack';
 import { runAction, stopMacro } from '../../store/deck/runAction';
 import { selectPlugins } from '../../store/plugins/selectors';
 import type { Action } from '../../types/action';
@@ -47,6 +48,11 @@ export function useActionTrial(
     action: Action;
     result: Result | null;
   }>();
+  // The screen that covers the picker can change the macro, setting or permission that was tried.
+  const isSuspended = useContext(IsSheetSuspendedContext);
+  if (isSuspended && trial?.result) {
+    setTrial(undefined);
+  }
   const isCurrent = trial?.action === action;
   const isRunning = isCurrent && trial.result === null;
 

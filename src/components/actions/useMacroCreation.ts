@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useSheetStack } from '../../hooks/useSheetStack';
 import { selectMacroById } from '../../store/macros/selectors';
 import type { Action, ActionSuggestion } from '../../types/action';
 import type { Step } from '../../types/macro';
@@ -23,7 +22,6 @@ export function useMacroCreation(
   onSelect: (action: Action, suggestion: ActionSuggestion) => void,
 ): () => void {
   const navigation = useNavigation();
-  const { dismissSheets } = useSheetStack();
   const context = useDescriptionContext();
   const [macroId, setMacroId] = useState<string | null>(null);
   const savedMacro = useAppSelector(
@@ -45,8 +43,6 @@ export function useMacroCreation(
     const id = createId();
     const steps = toggleName ? createToggleBranches(toggleName) : [];
     setMacroId(id);
-    // The picker can lie on top of an editor's own sheet, which would cover the new screen.
-    dismissSheets();
     navigation.navigate('MacroEditor', { draft: { id, name: '', steps } });
   };
 }

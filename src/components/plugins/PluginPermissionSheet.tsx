@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useSheetStack } from '../../hooks/useSheetStack';
 import { selectPluginById } from '../../store/plugins/selectors';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -15,7 +14,6 @@ import { usePluginRequirement } from './usePluginRequirement';
 const PluginPermissionSheet = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dismissSheets } = useSheetStack();
   const { requirement, isPending, dismiss } = usePluginRequirement();
   const plugin = useAppSelector(
     state => requirement && selectPluginById(state, requirement.pluginId),
@@ -30,8 +28,7 @@ const PluginPermissionSheet = () => {
   const setting = plugin.settings.find(({ key }) => key === settingKey);
 
   const handleOpen = () => {
-    // The action can come from another sheet, which would cover the plugin's screen.
-    dismissSheets();
+    dismiss();
     navigation.navigate('PluginDetail', { pluginId, permissionKey });
   };
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionPickerSheet from '../../components/actions/ActionPickerSheet';
 import ActionRow from '../../components/actions/ActionRow';
@@ -33,8 +32,6 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showUndoToast = useUndoToast();
-  // The picker can open another screen. The form returns with its draft afterwards.
-  const isScreenFocused = useIsFocused();
   const commands = useAppSelector(selectVoiceCommands);
   const [draft, setDraft] = useState(original);
   const [error, setError] = useState<DraftError | null>(null);
@@ -83,7 +80,7 @@ const CommandEditor = ({ original }: CommandEditorProps) => {
   return (
     <>
       <Sheet
-        isOpen={isScreenFocused && (step === 'form' || step === 'picker')}
+        isOpen={step === 'form' || step === 'picker'}
         title={t(
           storedCommand ? 'voice.editor.editTitle' : 'voice.list.create',
         )}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useSheetStack } from '../../../hooks/useSheetStack';
 import { selectMacros } from '../../../store/macros/selectors';
 import Chip from '../../Chip';
 import ChipGroup from '../../ChipGroup';
@@ -12,15 +11,12 @@ import type { KindEditorProps } from './types';
 const MacroList = ({ draft, onChange, onCreateMacro }: KindEditorProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dismissSheets } = useSheetStack();
   const macros = useAppSelector(selectMacros);
   if (macros.length === 0) {
     return <EmptyLibrary kind="macro" onAdd={onCreateMacro} />;
   }
-  const editMacro = (macroId: string) => {
-    dismissSheets();
+  const editMacro = (macroId: string) =>
     navigation.navigate('MacroEditor', { macroId });
-  };
   return (
     <ChoiceList
       placeholder={t('actions.macro.search')}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
-import { useSheetStack } from '../../../hooks/useSheetStack';
 import { selectPlugins } from '../../../store/plugins/selectors';
 import { isActionSuitable } from '../../../utils/actions/actionUsage';
 import ChoiceList from './ChoiceList';
@@ -11,7 +10,6 @@ import type { Choice, EditorProps } from './types';
 const PluginActionList = ({ usage, draft, onChange }: EditorProps) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { dismissSheets } = useSheetStack();
   const plugins = useAppSelector(selectPlugins);
   const choices = plugins
     .flatMap(({ id: pluginId, actions }) =>
@@ -22,10 +20,7 @@ const PluginActionList = ({ usage, draft, onChange }: EditorProps) => {
       ),
     )
     .filter(({ action }) => isActionSuitable(action, usage, plugins));
-  const openPlugins = () => {
-    dismissSheets();
-    navigation.navigate('Plugins');
-  };
+  const openPlugins = () => navigation.navigate('Plugins');
   if (choices.length === 0) {
     return <EmptyLibrary kind="plugin" onAdd={openPlugins} />;
   }
