@@ -33,6 +33,17 @@ test.describe("a new key's picker", () => {
     await expect(app.getButton('Send message')).toBeVisible();
   });
 
+  test('leads to the installation of a second plugin', async ({
+    app,
+    page,
+  }) => {
+    await new ActionPicker(app).pressButtons('Install a plugin');
+
+    await expect(
+      page.getByRole('heading', { name: 'Plugins', exact: true }),
+    ).toBeVisible();
+  });
+
   test.describe("after a failed trial and the plugin's settings", () => {
     test.beforeEach(async ({ app }) => {
       const picker = new ActionPicker(app);

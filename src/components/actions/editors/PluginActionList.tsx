@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { selectPlugins } from '../../../store/plugins/selectors';
 import { isActionSuitable } from '../../../utils/actions/actionUsage';
+import Chip from '../../Chip';
+import ChipGroup from '../../ChipGroup';
 import ChoiceList from './ChoiceList';
 import EmptyLibrary from './EmptyLibrary';
 import type { Choice, EditorProps } from './types';
@@ -28,6 +30,11 @@ const PluginActionList = ({ usage, draft, onChange }: EditorProps) => {
     <ChoiceList
       placeholder={t('actions.plugin.search')}
       choices={choices}
+      header={
+        <ChipGroup>
+          <Chip label={t('actions.plugin.open')} onPress={openPlugins} />
+        </ChipGroup>
+      }
       draft={draft}
       onChange={onChange}
     />
