@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../constants/design';
+import { MAX_COLUMN_WIDTH, SPACING } from '../constants/design';
 import { createThemedStyles } from '../hooks/createThemedStyles';
+import { useWindowLayout } from '../hooks/useWindowLayout';
 import BackButton from './BackButton';
 import ScreenMessages from './ScreenMessages';
 import Text from './Text';
@@ -14,22 +15,23 @@ interface ScreenProps {
   headerAccessory?: ReactNode;
   /** The screen's main actions, search and filters. */
   bottomBar?: ReactNode;
+  /** Aligns search and filters with the list above them. By default, a tablet's bar has a sheet's width. */
+  isBarFullWidth?: boolean;
   children?: ReactNode;
 }
-
-/** Wide enough for all of the library's filters, which would otherwise be cut off mid-screen. */
-const MAX_BAR_WIDTH = 1000;
 
 /** The frame of every screen but the deck. It applies the safe-area insets, so children do not. */
 const Screen = ({
   title,
   headerAccessory,
   bottomBar,
+  isBarFullWidth = false,
   children,
 }: ScreenProps) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isBarCentered = useWindowLayout().isTablet && !isBarFullWidth;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -63,7 +65,9 @@ const Screen = ({
             { paddingBottom: Math.max(insets.bottom, SPACING.gap) },
           ]}
         >
-          <View style={styles.barContent}>{bottomBar}</View>
+          <View style={[styles.barContent, isBarCentered && styles.centered]}>
+            {bottomBar}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -86,13 +90,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.sheet,
   },
-  barContent: {
-    width: '100%',
-    maxWidth: MAX_BAR_WIDTH,
-    alignSelf: 'center',
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.gutter,
-  },
+  barContent: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
+  centered: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
 }));
 
 export default Screen;

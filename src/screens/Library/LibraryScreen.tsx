@@ -44,6 +44,7 @@ const LibraryScreen = ({ navigation }: ScreenProps<'Library'>) => {
           {t('layouts.summary', { builtInCount, userCount })}
         </Text>
       }
+      isBarFullWidth
       bottomBar={
         <LibraryBar
           query={query}

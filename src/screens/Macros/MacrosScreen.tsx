@@ -54,6 +54,7 @@ const MacrosScreen = ({ navigation }: ScreenProps<'Macros'>) => {
   return (
     <Screen
       title={t('macros.title')}
+      isBarFullWidth
       bottomBar={
         <SearchAddBar
           placeholder={t('macros.list.search')}

@@ -44,6 +44,7 @@ const ThemesScreen = ({ navigation }: ScreenProps<'Themes'>) => {
       headerAccessory={
         <GallerySummary gallery={gallery} onPreview={handleCardPress} />
       }
+      isBarFullWidth
       bottomBar={<GalleryBar gallery={gallery} onCreate={handleCreate} />}
     >
       <View style={styles.panes}>

@@ -47,6 +47,7 @@ const VoiceCommandsScreen = () => {
   return (
     <Screen
       title={t('voice.title')}
+      isBarFullWidth
       bottomBar={
         <SearchAddBar
           placeholder={t('voice.list.search')}
