@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   ActivityIndicator,
   type StyleProp,
@@ -8,6 +9,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '../constants/design';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useTokens } from '../hooks/useTokens';
 import type { ToneName } from '../utils/tokens';
+import { IsInButtonRowContext } from './ButtonRow';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -35,6 +37,7 @@ const Button = ({
   onPress,
 }: ButtonProps) => {
   const styles = useStyles();
+  const isInButtonRow = useContext(IsInButtonRowContext);
   const { colors, tones } = useTokens();
   const { foreground, onForeground } = tones[tone];
   const color = variant === 'filled' ? onForeground : colors.text;
@@ -45,6 +48,7 @@ const Button = ({
       onPress={() => onPress()}
       style={[
         styles.button,
+        isInButtonRow && styles.stretched,
         { borderColor: foreground },
         variant === 'filled'
           ? { backgroundColor: foreground }
@@ -76,6 +80,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  stretched: { flexGrow: 1 },
   outlined: { backgroundColor: colors.input, borderStyle: 'dashed' },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/design';
 
@@ -6,18 +6,22 @@ interface ButtonRowProps {
   children: ReactNode;
 }
 
-/** Gives each child an equal share of the width. */
+export const IsInButtonRowContext = createContext(false);
+
+/** Gives each child an equal share of the width, and each Button the height of the tallest. */
 const ButtonRow = ({ children }: ButtonRowProps) => (
   <View style={styles.row}>
-    {Children.map(
-      children,
-      child => child && <View style={styles.cell}>{child}</View>,
-    )}
+    <IsInButtonRowContext value>
+      {Children.map(
+        children,
+        child => child && <View style={styles.cell}>{child}</View>,
+      )}
+    </IsInButtonRowContext>
   </View>
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  row: { flexDirection: 'row', gap: SPACING.gap },
   cell: { flex: 1 },
 });
 
