@@ -8,7 +8,7 @@ interface ColumnsProps {
   children: ReactNode;
 }
 
-const MIN_MULTI_COLUMN_WIDTH = 700;
+export const MIN_MULTI_COLUMN_WIDTH = 700;
 
 /** Arranges its children side by side in a wide window, and stacks them in a narrow one. */
 const Columns = ({ children }: ColumnsProps) => {

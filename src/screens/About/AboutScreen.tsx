@@ -3,12 +3,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
-import Columns from '../../components/Columns';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
+import SummaryLayout from '../../components/SummaryLayout';
 import Text from '../../components/Text';
 import { RADIUS, SPACING } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -26,8 +25,8 @@ const AboutScreen = () => {
   const unreadableCount = useAppSelector(selectUnreadableRecordCount);
   return (
     <Screen title={t('settings.links.about')}>
-      <ScrollContent>
-        <Columns>
+      <SummaryLayout
+        summary={
           <>
             <View style={styles.identity}>
               <Image source={APP_ICON} style={styles.icon} />
@@ -66,15 +65,21 @@ const AboutScreen = () => {
               />
             </Section>
           </>
-          <LicenseList />
-        </Columns>
-      </ScrollContent>
+        }
+      >
+        <LicenseList />
+      </SummaryLayout>
     </Screen>
   );
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  identity: { alignItems: 'center', gap: SPACING.tight },
+  identity: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.tight,
+  },
   icon: {
     width: 88,
     height: 88,

@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import Columns from '../../components/Columns';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
+import SummaryLayout from '../../components/SummaryLayout';
 import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
@@ -84,29 +83,24 @@ const AccountScreen = () => {
           <Notice {...notice} />
         </View>
       )}
-      <ScrollContent>
-        <Columns>
-          <PlanCard />
-          <>
-            {isProAccount ? (
-              <DevicesSection
-                runningOperation={actions.runningOperation}
-                onReleaseThisDevice={confirmSignOut}
-                onReleaseOtherDevice={confirmRelease}
-              />
-            ) : (
-              <BenefitsSection />
-            )}
-            <IdentitySection
-              isDeleting={actions.runningOperation === 'delete'}
-              onSignIn={startSignIn}
-              onSignOut={confirmSignOut}
-              onDelete={confirmDeletion}
-            />
-            <PrivacySection />
-          </>
-        </Columns>
-      </ScrollContent>
+      <SummaryLayout summary={<PlanCard />}>
+        {isProAccount ? (
+          <DevicesSection
+            runningOperation={actions.runningOperation}
+            onReleaseThisDevice={confirmSignOut}
+            onReleaseOtherDevice={confirmRelease}
+          />
+        ) : (
+          <BenefitsSection />
+        )}
+        <IdentitySection
+          isDeleting={actions.runningOperation === 'delete'}
+          onSignIn={startSignIn}
+          onSignOut={confirmSignOut}
+          onDelete={confirmDeletion}
+        />
+        <PrivacySection />
+      </SummaryLayout>
       <SignInSheet form={signInForm} />
       <ConfirmSheet {...sheetProps} />
       <DeviceLimitSheet

@@ -17,7 +17,12 @@ const DeckPreview = () => {
 };
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 4 / 3, marginTop: SPACING.small },
+  frame: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    minHeight: 280,
+    marginTop: SPACING.small,
+  },
 });
 
 export default DeckPreview;

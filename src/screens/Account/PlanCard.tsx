@@ -71,7 +71,13 @@ const PlanCard = () => {
 };
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'flex-start', gap: 12, padding: SPACING.gutter },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+    gap: 12,
+    padding: SPACING.gutter,
+  },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   title: { fontFamily: INTERFACE_FONT.light, fontSize: 36 },
 });
