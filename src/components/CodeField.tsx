@@ -28,8 +28,8 @@ const CodeField = ({ label, code, isInvalid, onChange }: CodeFieldProps) => {
           aria-hidden
           style={[
             styles.box,
-            isInvalid && styles.invalid,
             index === code.length && styles.active,
+            isInvalid && styles.invalid,
           ]}
         >
           <Text
@@ -39,6 +39,7 @@ const CodeField = ({ label, code, isInvalid, onChange }: CodeFieldProps) => {
           >
             {code[index]}
           </Text>
+          {index === code.length && <View style={styles.caret} />}
         </View>
       ))}
       <Input
@@ -79,6 +80,13 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   active: { borderColor: tones.accent.foreground },
   invalid: { borderColor: tones.danger.foreground },
+  caret: {
+    position: 'absolute',
+    width: 2,
+    height: 26,
+    borderRadius: 1,
+    backgroundColor: colors.text,
+  },
   digit: { fontFamily: INTERFACE_FONT.light, fontSize: 30 },
   // iOS delivers no touches to a view whose opacity is below 0.01.
   input: { ...StyleSheet.absoluteFill, color: 'transparent', opacity: 0.02 },

@@ -34,6 +34,22 @@ test.describe('signing in', () => {
     ).toBeVisible();
   });
 
+  test('offers a new code only after a countdown', async ({
+    account,
+    app,
+    page,
+  }) => {
+    await page.clock.install();
+    await account.pressRow('Sign in');
+    await account.requestCode(EMAIL);
+    await expect(page.getByText('Resend code in')).toBeVisible();
+    await expect(app.getButton('Resend code')).toBeHidden();
+
+    await page.clock.runFor(30_000);
+
+    await expect(app.getButton('Resend code')).toBeEnabled();
+  });
+
   test('accepts the right code after a wrong one', async ({
     account,
     page,

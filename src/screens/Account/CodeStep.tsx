@@ -1,8 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import CodeField from '../../components/CodeField';
 import Text from '../../components/Text';
+import { CONTROL_HEIGHT } from '../../constants/design';
 import { useCountdown } from '../../hooks/useCountdown';
 import { describeAccountError } from './describeAccountError';
 import FailureNotice from './FailureNotice';
@@ -20,9 +21,6 @@ const CodeStep = ({ form }: CodeStepProps) => {
   const { failure, isCodeRefused, runningName } = form;
   const secondsLeft = useCountdown(RESEND_DELAY_SECONDS);
   const canResend = secondsLeft === 0 || form.errorCode === 'codeExpired';
-  const resendLabel = canResend
-    ? t('account.code.resend')
-    : t('account.code.resendIn', { seconds: secondsLeft });
 
   return (
     <>
@@ -44,23 +42,31 @@ const CodeStep = ({ form }: CodeStepProps) => {
         </Text>
       )}
       {failure && !isCodeRefused && <FailureNotice failure={failure} />}
-      <Button
-        variant="outlined"
-        label={
-          runningName === 'verifyCode'
-            ? t('account.code.verifying')
-            : resendLabel
-        }
-        isBusy={runningName !== null}
-        isDisabled={!canResend}
-        onPress={form.sendCode}
-      />
+      {canResend || runningName !== null ? (
+        <Button
+          variant="outlined"
+          label={t(
+            runningName === 'verifyCode'
+              ? 'account.code.verifying'
+              : 'account.code.resend',
+          )}
+          isBusy={runningName !== null}
+          onPress={form.sendCode}
+        />
+      ) : (
+        <View style={styles.countdown}>
+          <Text tone="secondary" style={styles.message}>
+            {t('account.code.resendIn', { seconds: secondsLeft })}
+          </Text>
+        </View>
+      )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
   message: { textAlign: 'center' },
+  countdown: { minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
 });
 
 export default CodeStep;
