@@ -35,8 +35,9 @@ const StripCreativeView = ({ creative }: StripCreativeViewProps) => {
     MIN_ICON_SIZE,
     MAX_ICON_SIZE,
   );
+  const columnLineCount = hasBody ? 3 : 2;
   const textProps = {
-    numberOfLines: isColumn ? 3 : 1,
+    numberOfLines: isColumn ? columnLineCount : 1,
     maxFontSizeMultiplier: 1.2,
     style: isColumn && styles.centeredText,
   };
@@ -47,7 +48,11 @@ const StripCreativeView = ({ creative }: StripCreativeViewProps) => {
       role="link"
       aria-label={t('ads.label', { headline: creative.headline })}
       pressedScale={0.98}
-      style={[styles.strip, isColumn ? styles.column : styles.row]}
+      style={[
+        styles.strip,
+        isColumn ? styles.column : styles.row,
+        !hasBody && styles.shortColumn,
+      ]}
       onLayout={handleLayout}
       onPress={() => openAdTarget(creative.targetUrl)}
     >
@@ -75,7 +80,7 @@ const StripCreativeView = ({ creative }: StripCreativeViewProps) => {
           </Text>
         )}
       </View>
-      <AdBadge style={isColumn && styles.cornerBadge} />
+      <AdBadge style={isColumn && hasBody && styles.cornerBadge} />
     </Touchable>
   );
 };
@@ -93,6 +98,7 @@ const useStyles = createThemedStyles(({ tones }) => ({
   },
   row: { flexDirection: 'row' },
   column: { justifyContent: 'center', paddingTop: SPACING.gutter },
+  shortColumn: { gap: 3, paddingTop: 0 },
   rowLabels: { flex: 1, alignItems: 'flex-start' },
   columnLabels: { alignSelf: 'stretch', gap: SPACING.tight },
   centeredText: { textAlign: 'center' },
