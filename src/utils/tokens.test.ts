@@ -63,8 +63,8 @@ function listControlProblems(theme: Theme) {
     deriveTokens(theme).deck;
   return [
     ...Object.entries({ key, activeKey, alertKey, panel }).flatMap(
-      ([name, { text, hint, highlight, base }]) => [
-        ...listLowPairs({ text, hint }, { [name]: base }),
+      ([name, { text, hint, highlight, highlightText, base }]) => [
+        ...listLowPairs({ text, hint, highlightText }, { [name]: base }),
         ...listLowPairs({ highlight }, { [name]: base }, MIN_GRAPHIC_CONTRAST),
       ],
     ),

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../constants/time';
 import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useTokens } from '../../hooks/useTokens';
-import Card from '../Card';
+import InfoCard from './InfoCard';
 import TimeNumeral from './TimeNumeral';
 
 interface ClockCardProps {
@@ -14,17 +14,17 @@ interface ClockCardProps {
 const MAX_TIME_WIDTH = 110;
 
 const ClockCard = ({ digitSize, style }: ClockCardProps) => {
-  const { blue } = useTokens().tones;
+  const { panel } = useTokens().deck;
   const parts = useTimeFormat().formatClockParts(useNow(MINUTE_MS));
   return (
-    <Card accessible tone="blue" style={[styles.card, style]}>
+    <InfoCard accessible style={[styles.card, style]}>
       <TimeNumeral
         parts={parts}
         size={digitSize}
         maxWidth={MAX_TIME_WIDTH}
-        color={blue.foreground}
+        color={panel.highlightText}
       />
-    </Card>
+    </InfoCard>
   );
 };
 

@@ -31,7 +31,7 @@ const DeckPrayer = ({ width, height, colors }: DeckWidgetContentProps) => {
         <WidgetText
           variant="section"
           size={11}
-          style={{ color: colors.highlight }}
+          style={{ color: colors.highlightText }}
         >
           {t(`widgets.prayer.names.${name}`)}
         </WidgetText>

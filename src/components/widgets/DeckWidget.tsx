@@ -1,14 +1,15 @@
 import { memo, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/design';
+import { useIsRightToLeft } from '../../hooks/useIsRightToLeft';
 import { useTokens } from '../../hooks/useTokens';
 import type { Size } from '../../types/common';
 import type { DeckWidgetKind } from '../../types/layout';
 import { clamp } from '../../utils/number';
+import type { Face } from '../../utils/themes/deckTokens';
 import DeckClock from './DeckClock';
 import DeckPrayer from './DeckPrayer';
 import DeckStats from './DeckStats';
-import type { WidgetColors } from './widgetColors';
 import { WidgetScaleContext } from './WidgetText';
 
 interface DeckWidgetProps extends Size {
@@ -17,7 +18,7 @@ interface DeckWidgetProps extends Size {
 
 /** The size is that of the content area, before scaling. */
 export interface DeckWidgetContentProps extends Size {
-  colors: WidgetColors;
+  colors: Face;
 }
 
 const CONTENTS: Record<
@@ -44,6 +45,8 @@ function calculateScale({ width, height }: Size): number {
 /** The content of a `widget` control. It shows more as the control grows. */
 const DeckWidget = memo(({ kind, width, height }: DeckWidgetProps) => {
   const colors = useTokens().deck.panel;
+  // The grid is never mirrored, but a widget's content follows the language.
+  const direction = useIsRightToLeft() ? 'rtl' : 'ltr';
   const scale = calculateScale({ width, height });
   const Content = CONTENTS[kind];
   return (
@@ -53,6 +56,7 @@ const DeckWidget = memo(({ kind, width, height }: DeckWidgetProps) => {
         {
           width,
           height,
+          direction,
           padding: SPACING.gap * scale,
           gap: SPACING.small * scale,
         },

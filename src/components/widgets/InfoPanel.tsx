@@ -1,18 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/design';
+import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useTokens } from '../../hooks/useTokens';
 import { selectStats } from '../../store/connection/selectors';
 import { selectWidgetConfigs } from '../../store/widgets/selectors';
 import type { ChromeVariant } from '../../types/deck';
-import Card from '../Card';
 import ClockCard from './ClockCard';
+import InfoCard from './InfoCard';
 import NextEventCard from './NextEventCard';
 import StackedClock from './StackedClock';
 import StatsMeters from './StatsMeters';
-import { getCardColors } from './widgetColors';
 
 interface InfoPanelProps {
   variant: ChromeVariant;
@@ -23,7 +22,7 @@ const MIN_HEIGHT_WITH_EVENT = 240;
 
 /** The deck's clock, computer stats and next event. It fills its parent, and omits what does not fit. */
 const InfoPanel = memo(({ variant }: InfoPanelProps) => {
-  const tokens = useTokens();
+  const { panel } = useTokens().deck;
   const stats = useAppSelector(state =>
     variant === 'narrow' ? null : selectStats(state),
   );
@@ -33,11 +32,7 @@ const InfoPanel = memo(({ variant }: InfoPanelProps) => {
     return <StackedClock />;
   }
   const meters = stats && (
-    <StatsMeters
-      stats={stats}
-      direction={variant}
-      colors={getCardColors(tokens)}
-    />
+    <StatsMeters stats={stats} direction={variant} colors={panel} />
   );
   if (variant === 'row') {
     return (
@@ -47,7 +42,9 @@ const InfoPanel = memo(({ variant }: InfoPanelProps) => {
           style={[styles.rowCard, !meters && styles.wideCard]}
         />
         {meters && (
-          <Card style={[styles.rowCard, styles.wideCard]}>{meters}</Card>
+          <InfoCard style={[styles.rowCard, styles.wideCard]}>
+            {meters}
+          </InfoCard>
         )}
       </View>
     );
@@ -56,7 +53,9 @@ const InfoPanel = memo(({ variant }: InfoPanelProps) => {
   return (
     <View style={styles.panel} onLayout={handleLayout}>
       <ClockCard digitSize={27} style={styles.columnClock} />
-      {meters && height >= MIN_HEIGHT_WITH_STATS && <Card>{meters}</Card>}
+      {meters && height >= MIN_HEIGHT_WITH_STATS && (
+        <InfoCard>{meters}</InfoCard>
+      )}
       {showsEvents && height >= MIN_HEIGHT_WITH_EVENT && <NextEventCard />}
     </View>
   );
@@ -65,11 +64,7 @@ const InfoPanel = memo(({ variant }: InfoPanelProps) => {
 const styles = StyleSheet.create({
   panel: { flex: 1, alignSelf: 'stretch', gap: SPACING.small },
   row: { flexDirection: 'row' },
-  rowCard: {
-    justifyContent: 'center',
-    paddingVertical: 0,
-    borderRadius: RADIUS.control,
-  },
+  rowCard: { justifyContent: 'center', paddingVertical: 0 },
   wideCard: { flex: 1 },
   columnClock: { height: 56, padding: 0 },
 });

@@ -4,8 +4,9 @@ import { SPACING } from '../../constants/design';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTokens } from '../../hooks/useTokens';
 import { useWidgetFeed } from '../../hooks/useWidgetFeed';
-import Card from '../Card';
+import InfoCard from './InfoCard';
 import WidgetText from './WidgetText';
 
 const LOOKAHEAD_MS = 12 * HOUR_MS;
@@ -13,6 +14,7 @@ const LOOKAHEAD_MS = 12 * HOUR_MS;
 /** The next timed event. It renders nothing when none starts within LOOKAHEAD_MS. */
 const NextEventCard = () => {
   const { t } = useTranslation();
+  const { panel } = useTokens().deck;
   const nowMs = useNow(MINUTE_MS);
   const { formatCountdown, formatTime } = useTimeFormat();
   const event = useWidgetFeed('events').reading?.value.find(
@@ -23,16 +25,25 @@ const NextEventCard = () => {
   }
   const startMs = Date.parse(event.startsAt);
   return (
-    <Card accessible tone="green" style={styles.card}>
-      <WidgetText variant="section" tone="green" size={11}>
+    <InfoCard accessible style={styles.card}>
+      <WidgetText
+        variant="section"
+        size={11}
+        style={{ color: panel.highlightText }}
+      >
         {startMs - nowMs < HOUR_MS
           ? formatCountdown(startMs, nowMs)
           : formatTime(startMs)}
       </WidgetText>
-      <WidgetText variant="label" size={13} numberOfLines={2}>
+      <WidgetText
+        variant="label"
+        size={13}
+        numberOfLines={2}
+        style={{ color: panel.text }}
+      >
         {event.title || t('widgets.untitled')}
       </WidgetText>
-    </Card>
+    </InfoCard>
   );
 };
 

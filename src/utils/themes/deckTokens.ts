@@ -22,7 +22,7 @@ import {
   selectContrastingColor,
 } from '../color';
 
-/** The colors of one control surface. `text` and `hint` are readable on `base`. */
+/** The colors of one control surface. `text`, `hint` and `highlightText` are readable on `base`. */
 export interface Face {
   /** The opaque color that `fill` gives over the deck's background. */
   base: string;
@@ -36,6 +36,7 @@ export interface Face {
   hint: string;
   /** Icons and indicators that are on. */
   highlight: string;
+  highlightText: string;
   /** Ticks, grooves and dots that are off. */
   track: string;
 }
@@ -123,6 +124,7 @@ function deriveFace(theme: Theme, color: string, highlightHue: string): Face {
     text,
     hint: deriveHintColor(text, base),
     highlight: ensureContrast(highlightHue, base, MIN_GRAPHIC_CONTRAST),
+    highlightText: ensureContrast(highlightHue, base, MIN_TEXT_CONTRAST),
     track: applyAlpha(text, 0.2),
   };
 }
