@@ -1,4 +1,6 @@
 import type { Locator } from '@playwright/test';
+import photoshop from '../../assets/layouts/photoshop.json';
+import { openFromToolbar } from '../harness/deck';
 import { VIEWPORTS } from '../harness/environment';
 import { expect, test } from '../harness/layoutFixtures';
 import { setSafeAreaInsets } from '../harness/safeArea';
@@ -61,5 +63,27 @@ for (const { name, insets } of PHONES) {
       );
     }
     expect(cutControlIds).toEqual([]);
+  });
+
+  test(`no Photoshop label is cut in a split in the ${name} viewport`, async ({
+    app,
+    page,
+    computer,
+  }) => {
+    await page.setViewportSize(VIEWPORTS[name]);
+    await setSafeAreaInsets(page, insets);
+    await computer.setFrontApp(APPS.photoshop);
+    await app.launchPaired();
+
+    await openFromToolbar(page, 'Split');
+    await page
+      .getByTestId('pane-1')
+      .getByTestId(/^control-/)
+      .first()
+      .waitFor();
+
+    expect(await listUncutTexts(page.getByTestId('pane-0'))).toEqual(
+      expect.arrayContaining(photoshop.controls.map(({ label }) => label)),
+    );
   });
 }

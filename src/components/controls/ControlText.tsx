@@ -1,11 +1,15 @@
 import { StyleSheet, Text } from 'react-native';
+import { CONDENSED_FONT } from '../../constants/fonts';
 import { useTokens } from '../../hooks/useTokens';
-import { LINE_HEIGHT_RATIO } from '../../utils/deck/controlMetrics';
+import {
+  LINE_HEIGHT_RATIO,
+  MIN_FONT_SIZE,
+} from '../../utils/deck/controlMetrics';
 
 interface ControlTextProps {
   color: string;
   fontSize: number;
-  /** The default is the theme's label font. */
+  /** The default is the theme's label font, or a condensed one for text that can shrink no further. */
   fontFamily?: string;
   maxWidth?: number;
   lineCount?: number;
@@ -22,6 +26,7 @@ const ControlText = ({
   children,
 }: ControlTextProps) => {
   const { labelFont } = useTokens().deck;
+  const defaultFont = fontSize > MIN_FONT_SIZE ? labelFont : CONDENSED_FONT;
   return (
     <Text
       allowFontScaling={false}
@@ -32,7 +37,7 @@ const ControlText = ({
           color,
           fontSize,
           maxWidth,
-          fontFamily: fontFamily ?? labelFont,
+          fontFamily: fontFamily ?? defaultFont,
           lineHeight: fontSize * LINE_HEIGHT_RATIO,
         },
       ]}

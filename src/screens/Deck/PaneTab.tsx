@@ -16,6 +16,9 @@ interface PaneTabProps {
   onFocus(): void;
 }
 
+/** The tab cannot grow, so text follows the system's font scale only this far. */
+const MAX_FONT_SCALE = 1.2;
+
 /** Names one half of a split deck. The focused pane, which follows the front app, is underlined. */
 const PaneTab = ({ pane, onFocus }: PaneTabProps) => {
   const { t } = useTranslation();
@@ -40,6 +43,7 @@ const PaneTab = ({ pane, onFocus }: PaneTabProps) => {
           variant="label"
           tone={isFocused ? 'neutral' : 'secondary'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.name}
         >
           {name}
@@ -65,7 +69,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.small,
-    paddingHorizontal: SPACING.small,
+    paddingLeft: SPACING.small,
   },
   name: { flexShrink: 1 },
   underline: {

@@ -5,8 +5,8 @@ import { clamp } from '../number';
 /** Below this side length, in dp, a control has no text and no fine detail. */
 export const MIN_DETAILED_SIDE = 30;
 export const LINE_HEIGHT_RATIO = 1.22;
+export const MIN_FONT_SIZE = 7;
 
-const MIN_FONT_SIZE = 7;
 const MAX_CORNER_RADIUS = 26;
 const MIN_HINT_HEIGHT = 84;
 const MIN_HINT_WIDTH = 64;
