@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../../src/constants/time';
 import { WIDGET_KINDS } from '../../src/types/widget';
+import { VIEWPORTS } from '../harness/environment';
 import { getCenter } from '../harness/touch';
 import { expect, test } from '../harness/widgetFixtures';
 import { parseMinuteOfDay, PRAYER_REFERENCES } from '../prayerReferences';
@@ -122,6 +123,27 @@ test('offline after a restart, widgets show their last values and their age', as
     await expect(widgets.getWidget(kind)).toContainText(value);
     await expect(widgets.getWidget(kind)).toContainText('2h ago');
   }
+});
+
+test('offline, a narrow widget shows both its title and its age', async ({
+  app,
+  page,
+  computer,
+  widgets,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  await app.launchPaired({
+    records: { widgetSettings: buildWidgetSettings(WIDGET_KINDS, null) },
+  });
+  await widgets.openSettings();
+  await widgets.openPreview();
+  const stats = widgets.getWidget('stats');
+  await expect(stats).toContainText('CPU');
+
+  await computer.setConnectivity('offline');
+
+  await expect(stats.getByLabel('just now')).toHaveText('now');
+  await expect(stats.getByRole('heading')).toHaveText('Studio Mac');
 });
 
 test('calendar widgets explain a missing permission and an unsupported computer', async ({

@@ -2,7 +2,7 @@ import WidgetText from '../WidgetText';
 import { useElapsedLabel } from '../../../hooks/useElapsedLabel';
 import type { ToneName } from '../../../utils/tokens';
 
-interface ElapsedLabelProps {
+export interface ElapsedLabelProps {
   timestamp: string;
   tone: ToneName | 'secondary';
 }

@@ -13,6 +13,7 @@ import { mixColors } from '../../../utils/color';
 import { clamp } from '../../../utils/number';
 import type { WidgetCell } from '../../../utils/widgets/widgetGrid';
 import ElapsedLabel from './ElapsedLabel';
+import ShortElapsedLabel from './ShortElapsedLabel';
 
 export interface WidgetProps {
   cell: WidgetCell;
@@ -30,7 +31,7 @@ interface WidgetCardProps extends WidgetProps {
 /** The content height at which a row of details fits below the main value. */
 export const MIN_HEIGHT_WITH_FOOTER = 82;
 
-/** In a narrower card, the age of a value replaces a title that is not short. */
+/** In a narrower card, a long title leaves room for a short age but not for the icon. */
 const MIN_WIDE_CARD_WIDTH = 215;
 const MAX_SHORT_TITLE_LENGTH = 7;
 
@@ -54,7 +55,9 @@ export function getContentSize({ width, height }: Size): Size {
 
 /** Returns the font size of a card's main value, which is equal for the cards of one row. */
 export function getValueSize(cell: Size): number {
-  return clamp(getContentSize(cell).height * 0.38, 30, 52);
+  const { height } = getContentSize(cell);
+  const heightRatio = height >= MIN_HEIGHT_WITH_FOOTER ? 0.38 : 0.56;
+  return clamp(height * heightRatio, 30, 52);
 }
 
 const WidgetCard = ({
@@ -69,10 +72,11 @@ const WidgetCard = ({
   const { colors, tones, isDark } = useTokens();
   const appearance = WIDGET_APPEARANCE[cell.kind];
   const tone = appearance.tone ?? 'secondary';
-  const hasRoomForTitle =
+  const hasFullHeader =
     updatedAt === undefined ||
     cell.width >= MIN_WIDE_CARD_WIDTH ||
     title.length <= MAX_SHORT_TITLE_LENGTH;
+  const AgeLabel = hasFullHeader ? ElapsedLabel : ShortElapsedLabel;
   const surface = appearance.tone
     ? tones[appearance.tone].surface
     : colors.input;
@@ -107,18 +111,22 @@ const WidgetCard = ({
           { height: HEADER_HEIGHT * scale, gap: HEADER_GAP * scale },
         ]}
       >
-        <View>
-          <Icon icon={icon ?? appearance.icon} size={15 * scale} tone={tone} />
-        </View>
+        {hasFullHeader && (
+          <View>
+            <Icon
+              icon={icon ?? appearance.icon}
+              size={15 * scale}
+              tone={tone}
+            />
+          </View>
+        )}
         <View style={styles.title}>
-          {hasRoomForTitle && (
-            <WidgetText role="heading" variant="section" tone={tone} size={11}>
-              {title}
-            </WidgetText>
-          )}
+          <WidgetText role="heading" variant="section" tone={tone} size={11}>
+            {title}
+          </WidgetText>
         </View>
         {updatedAt !== undefined && (
-          <ElapsedLabel timestamp={updatedAt} tone={tone} />
+          <AgeLabel timestamp={updatedAt} tone={tone} />
         )}
       </View>
       <View style={styles.content}>{children}</View>
