@@ -12,14 +12,14 @@ export const WidgetScaleContext = createContext(1);
 
 const LINE_HEIGHT_RATIO = 1.35;
 /** Widgets cannot scroll or grow, so they follow the system's text size only this far. */
-const MAX_FONT_SCALE = 1.15;
+export const MAX_WIDGET_FONT_SCALE = 1.15;
 
 const WidgetText = ({ size, style, ...textProps }: WidgetTextProps) => {
   const fontSize = size * useContext(WidgetScaleContext);
   return (
     <Text
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_WIDGET_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

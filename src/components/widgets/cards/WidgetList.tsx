@@ -1,8 +1,12 @@
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WIDGET_APPEARANCE } from '../widgetAppearance';
-import WidgetText, { WidgetScaleContext } from '../WidgetText';
+import WidgetText, {
+  MAX_WIDGET_FONT_SCALE,
+  WidgetScaleContext,
+} from '../WidgetText';
 import { SPACING } from '../../../constants/design';
+import { clamp } from '../../../utils/number';
 import { getContentSize, type WidgetProps } from './WidgetCard';
 import WidgetMessage, { type WidgetStatus } from './WidgetMessage';
 
@@ -32,12 +36,19 @@ const WidgetList = ({
   hasShortLabels,
 }: WidgetListProps) => {
   const scale = useContext(WidgetScaleContext);
+  const fontScale = clamp(
+    useWindowDimensions().fontScale,
+    1,
+    MAX_WIDGET_FONT_SCALE,
+  );
   if (items.length === 0) {
     return <WidgetMessage cell={cell} {...emptyStatus} />;
   }
   const { width, height } = getContentSize(cell);
   const isInline = hasShortLabels || width >= MIN_INLINE_WIDTH;
-  const minRowHeight = isInline ? MIN_ROW_HEIGHT : MIN_STACKED_ROW_HEIGHT;
+  const minRowHeight = isInline
+    ? MIN_ROW_HEIGHT
+    : MIN_STACKED_ROW_HEIGHT * fontScale;
   const visibleItems = items.slice(0, Math.floor(height / minRowHeight));
   const rowHeight = Math.min(
     height / visibleItems.length,
