@@ -70,7 +70,10 @@ const HeaderBanner = ({
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          style={[styles.action, !isRow && styles.columnAction]}
+          style={[
+            styles.action,
+            isRow ? styles.rowAction : styles.columnAction,
+          ]}
         >
           <Text {...textProps} variant="label">
             {action.label}
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
   },
+  rowAction: { alignItems: 'flex-end' },
   columnAction: {
     alignSelf: 'stretch',
     marginTop: -SPACING.tight,
