@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
 import { useTokens } from '../hooks/useTokens';
+import { applyAlpha } from '../utils/color';
 import type { ToneName } from '../utils/tokens';
 import Icon from './Icon';
 
@@ -11,9 +12,14 @@ interface IconTileProps {
   size?: number;
 }
 
+/** A translucent fill is visible both on a card and on the screen's background. */
+const NEUTRAL_FILL_ALPHA = 0.08;
+
 const IconTile = memo(
   ({ icon, tone = 'neutral', size = 40 }: IconTileProps) => {
-    const backgroundColor = useTokens().tones[tone].surface;
+    const { surface, foreground } = useTokens().tones[tone];
+    const backgroundColor =
+      tone === 'neutral' ? applyAlpha(foreground, NEUTRAL_FILL_ALPHA) : surface;
     return (
       <View
         style={[
