@@ -84,8 +84,11 @@ class Deck {
 }
 
 export const test = base.extend<{ touchscreen: Touchscreen; deck: Deck }>({
-  touchscreen: async ({ page }, provide) =>
-    provide(await Touchscreen.open(page)),
+  // A new DevTools session resets the safe-area override, so this one opens before any hook.
+  touchscreen: [
+    async ({ page }, provide) => provide(await Touchscreen.open(page)),
+    { auto: true },
+  ],
   deck: ({ app, computer, touchscreen }, provide) =>
     provide(new Deck(app, computer, touchscreen)),
 });
