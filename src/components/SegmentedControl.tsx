@@ -10,6 +10,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
+  isVertical?: boolean;
   onChange(value: Value): void;
 }
 
@@ -17,11 +18,16 @@ const SegmentedControl = <Value,>({
   label,
   options,
   value,
+  isVertical = false,
   onChange,
 }: SegmentedControlProps<Value>) => {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isVertical && styles.vertical]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -55,6 +61,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.border,
     backgroundColor: colors.input,
   },
+  vertical: { flexDirection: 'column' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,5 +1,6 @@
 import { buildMacro } from '../builders';
 import { ActionPicker } from '../harness/ActionPicker';
+import { VIEWPORTS } from '../harness/environment';
 import { test as base, expect } from '../harness/fixtures';
 import { LayoutScreens } from '../harness/LayoutScreens';
 
@@ -209,4 +210,17 @@ test('an empty plugin list leads to its screen', async ({
   await expect(
     page.getByRole('heading', { name: 'Plugins', exact: true }),
   ).toBeVisible();
+});
+
+test.describe('on a phone in landscape', () => {
+  test.use({ viewport: VIEWPORTS.phoneLandscape });
+
+  test("the recorder's tabs are visible without scrolling", async ({
+    keyPicker: picker,
+  }) => {
+    await picker.openKind('shortcut');
+    await expect(
+      picker.sheet.getByRole('radiogroup', { name: 'Keys shown' }),
+    ).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -1,13 +1,11 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { describeFailure } from '../../i18n/describeFailure';
 import { selectWelcome } from '../../store/connection/selectors';
 import type { Action, ActionKind, ActionSuggestion } from '../../types/action';
 import {
@@ -19,6 +17,7 @@ import ButtonRow from '../ButtonRow';
 import Notice from '../Notice';
 import { KIND_EDITORS } from './editors';
 import { suggestControl } from './suggestControl';
+import TrialNotice from './TrialNotice';
 import { useActionTrial } from './useActionTrial';
 import { useDescriptionContext } from './useDescriptionContext';
 import { useIsKindSupported } from './useIsKindSupported';
@@ -55,6 +54,27 @@ const ActionForm = ({
   const isFull = size === 'full';
   const { isPhoneLandscape } = useWindowLayout();
   const ButtonGroup = isPhoneLandscape ? Fragment : ButtonRow;
+  // The recorder's keyboard needs the width that a side column would take.
+  const hasInlineButtons = isPhoneLandscape && kind === 'shortcut';
+
+  const trialNotice = trial.result && <TrialNotice result={trial.result} />;
+  const buttons = (
+    <ButtonGroup>
+      <Button
+        variant="outlined"
+        icon={trial.stop ? Square : Play}
+        label={t(trial.stop ? 'actions.try.stop' : 'actions.try.label')}
+        isDisabled={!draft || !isSupported}
+        isBusy={trial.isRunning && !trial.stop}
+        onPress={trial.stop ?? trial.start}
+      />
+      <Button
+        label={t('actions.use')}
+        isDisabled={!draft}
+        onPress={() => draft && onSubmit(draft, suggestControl(draft, context))}
+      />
+    </ButtonGroup>
+  );
 
   return (
     <View
@@ -70,48 +90,27 @@ const ActionForm = ({
             message={t('actions.unsupported', { computer: computerName })}
           />
         )}
+        {hasInlineButtons && trialNotice}
         <Editor
           usage={usage}
           bundleId={bundleId}
           draft={draft}
+          buttons={hasInlineButtons && buttons}
           onChange={setDraft}
           onCreateMacro={onCreateMacro}
         />
       </View>
-      <View
-        style={[
-          styles.stack,
-          isPhoneLandscape ? styles.sideColumn : styles.footer,
-        ]}
-      >
-        {trial.result?.ok === true && (
-          <Notice
-            tone="accent"
-            icon={CircleCheck}
-            message={t('actions.try.succeeded')}
-          />
-        )}
-        {trial.result?.ok === false && (
-          <Notice message={describeFailure(t, trial.result)} />
-        )}
-        <ButtonGroup>
-          <Button
-            variant="outlined"
-            icon={trial.stop ? Square : Play}
-            label={t(trial.stop ? 'actions.try.stop' : 'actions.try.label')}
-            isDisabled={!draft || !isSupported}
-            isBusy={trial.isRunning && !trial.stop}
-            onPress={trial.stop ?? trial.start}
-          />
-          <Button
-            label={t('actions.use')}
-            isDisabled={!draft}
-            onPress={() =>
-              draft && onSubmit(draft, suggestControl(draft, context))
-            }
-          />
-        </ButtonGroup>
-      </View>
+      {!hasInlineButtons && (
+        <View
+          style={[
+            styles.stack,
+            isPhoneLandscape ? styles.sideColumn : styles.footer,
+          ]}
+        >
+          {trialNotice}
+          {buttons}
+        </View>
+      )}
     </View>
   );
 };

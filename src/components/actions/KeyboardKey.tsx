@@ -1,6 +1,5 @@
 import { Pressable, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { MIN_TOUCH_SIZE } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useTokens } from '../../hooks/useTokens';
 import Text from '../Text';
@@ -37,7 +36,7 @@ const KeyboardKey = ({
       aria-label={describeKeyName(t, name)}
       aria-selected={isSelected}
       onPress={() => onPress(name)}
-      style={[styles.target, { flex: width }]}
+      style={{ flex: width }}
     >
       {({ pressed }) => (
         <View
@@ -60,12 +59,11 @@ const KeyboardKey = ({
 };
 
 const useStyles = createThemedStyles(({ colors, tones, isDark }) => ({
-  // The gaps between keycaps belong to the targets, so no touch falls between two keys.
-  target: { height: MIN_TOUCH_SIZE },
   keycap: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    // The margin is inside the Pressable, so no touch falls between two keys.
     margin: 2,
     borderWidth: 1,
     borderBottomWidth: 2,

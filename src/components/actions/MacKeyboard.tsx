@@ -1,10 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { RADIUS, SPACING } from '../../constants/design';
+import {
+  CONTROL_HEIGHT,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   listStrokeKeys,
   toggleStrokeKey,
@@ -46,7 +52,11 @@ const MacKeyboard = ({ stroke, onChange }: MacKeyboardProps) => {
   const playHaptic = useHaptics();
   const [size, handleLayout] = useMeasuredSize();
   const [selectedTab, setSelectedTab] = useState<Tab>('main');
-  const isFull = size !== null && size.width >= MIN_FULL_KEYBOARD_WIDTH;
+  const { isTablet, isLandscape, isPhoneLandscape } = useWindowLayout();
+  const isPhonePortrait = !isTablet && !isLandscape;
+  const rowHeight = isPhonePortrait ? CONTROL_HEIGHT : MIN_TOUCH_SIZE;
+  const isFull =
+    isTablet && size !== null && size.width >= MIN_FULL_KEYBOARD_WIDTH;
   const tab = isFull && selectedTab === 'symbols' ? 'main' : selectedTab;
   const selectedNames = listStrokeKeys(stroke);
 
@@ -69,20 +79,30 @@ const MacKeyboard = ({ stroke, onChange }: MacKeyboardProps) => {
     );
 
   return (
-    <View style={styles.container} onLayout={handleLayout}>
-      {tab === 'other' && (
-        <CharacterField
-          keyName={stroke.key}
-          onChange={key => onChange({ ...stroke, key })}
-        />
-      )}
-      <LeftToRight style={styles.keyboard}>
-        {getRows(tab, isFull).map((row, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            {row.map(renderKey)}
-          </View>
-        ))}
-      </LeftToRight>
+    <View
+      style={[styles.stack, isPhoneLandscape && styles.row]}
+      onLayout={handleLayout}
+    >
+      <View style={[styles.stack, isPhoneLandscape && styles.fill]}>
+        {tab === 'other' && (
+          <CharacterField
+            keyName={stroke.key}
+            onChange={key => onChange({ ...stroke, key })}
+          />
+        )}
+        <LeftToRight
+          style={[
+            styles.keyboard,
+            isPhonePortrait ? styles.fullBleed : styles.framed,
+          ]}
+        >
+          {getRows(tab, isFull).map((row, rowIndex) => (
+            <View key={rowIndex} style={[styles.row, { height: rowHeight }]}>
+              {row.map(renderKey)}
+            </View>
+          ))}
+        </LeftToRight>
+      </View>
       <SegmentedControl
         label={t('actions.recorder.page')}
         options={(isFull ? FULL_TABS : COMPACT_TABS).map(value => ({
@@ -90,6 +110,7 @@ const MacKeyboard = ({ stroke, onChange }: MacKeyboardProps) => {
           label: t(`actions.recorder.pages.${value}`),
         }))}
         value={tab}
+        isVertical={isPhoneLandscape}
         onChange={setSelectedTab}
       />
     </View>
@@ -97,15 +118,21 @@ const MacKeyboard = ({ stroke, onChange }: MacKeyboardProps) => {
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  container: { gap: SPACING.small },
+  stack: { gap: SPACING.small },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
   keyboard: {
     padding: 3,
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  row: { flexDirection: 'row' },
+  framed: { borderWidth: 1, borderRadius: RADIUS.control },
+  // Extends over the sheet's gutters, because ten keys share a phone's width.
+  fullBleed: {
+    marginHorizontal: -SPACING.gutter,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+  },
 }));
 
 export default MacKeyboard;

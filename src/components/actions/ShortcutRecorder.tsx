@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -18,12 +18,18 @@ import StrokeSlot from './StrokeSlot';
 interface ShortcutRecorderProps {
   /** Empty until a key is selected. */
   shortcut: string;
+  /** Shown beside the recorded strokes. */
+  buttons?: ReactNode;
   onChange(shortcut: string): void;
 }
 
 const EMPTY_STROKE: Stroke = { modifiers: [], key: '' };
 
-const ShortcutRecorder = ({ shortcut, onChange }: ShortcutRecorderProps) => {
+const ShortcutRecorder = ({
+  shortcut,
+  buttons,
+  onChange,
+}: ShortcutRecorderProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -51,34 +57,37 @@ const ShortcutRecorder = ({ shortcut, onChange }: ShortcutRecorderProps) => {
 
   return (
     <View style={styles.recorder}>
-      <View style={styles.display}>
-        <View style={styles.slots}>
-          {slots.map((stroke, strokeIndex) => (
-            <StrokeSlot
-              key={strokeIndex}
-              stroke={stroke}
-              strokeIndex={strokeIndex}
-              isSelected={slots.length > 1 && strokeIndex === activeIndex}
-              onPress={() => setSelectedIndex(strokeIndex)}
+      <View style={styles.header}>
+        <View style={styles.display}>
+          <View style={styles.slots}>
+            {slots.map((stroke, strokeIndex) => (
+              <StrokeSlot
+                key={strokeIndex}
+                stroke={stroke}
+                strokeIndex={strokeIndex}
+                isSelected={slots.length > 1 && strokeIndex === activeIndex}
+                onPress={() => setSelectedIndex(strokeIndex)}
+              />
+            ))}
+          </View>
+          {slots.length === 1 && slots[0].key !== '' && (
+            <IconButton
+              icon={Plus}
+              label={t('actions.recorder.addStroke')}
+              tone="secondary"
+              onPress={() => setSelectedIndex(1)}
             />
-          ))}
+          )}
+          {strokes.length > 0 && (
+            <IconButton
+              icon={X}
+              label={t('actions.recorder.clear')}
+              tone="secondary"
+              onPress={handleClear}
+            />
+          )}
         </View>
-        {slots.length === 1 && slots[0].key !== '' && (
-          <IconButton
-            icon={Plus}
-            label={t('actions.recorder.addStroke')}
-            tone="secondary"
-            onPress={() => setSelectedIndex(1)}
-          />
-        )}
-        {strokes.length > 0 && (
-          <IconButton
-            icon={X}
-            label={t('actions.recorder.clear')}
-            tone="secondary"
-            onPress={handleClear}
-          />
-        )}
+        {buttons}
       </View>
       <MacKeyboard stroke={slots[activeIndex]} onChange={handleStrokeChange} />
     </View>
@@ -87,7 +96,9 @@ const ShortcutRecorder = ({ shortcut, onChange }: ShortcutRecorderProps) => {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   recorder: { gap: SPACING.small },
+  header: { flexDirection: 'row', gap: SPACING.small },
   display: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     padding: SPACING.tight,

@@ -24,7 +24,7 @@ export const COMPACT_PAGES: Record<KeyboardPage, KeyPosition[][]> = {
   main: parseRows(
     '1 2 3 4 5 6 7 8 9 0',
     'q w e r t y u i o p',
-    ':0.5 a s d f g h j k l :0.5',
+    'a:1.5 s d f g h j k l:1.5',
     'shift:1.5 z x c v b n m backspace:1.5',
     MODIFIER_ROW,
   ),

@@ -4,9 +4,10 @@ import * as v from 'valibot';
 import { ActionSchema } from '../../../types/action';
 import type { ActionUsage } from '../../../utils/actions/actionUsage';
 import { formatShortcut } from '../../../utils/actions/shortcut';
+import LeftToRight from '../../LeftToRight';
 import SegmentedControl from '../../SegmentedControl';
 import ShortcutRecorder from '../ShortcutRecorder';
-import type { EditorProps } from './types';
+import type { KindEditorProps } from './types';
 
 type Direction = 'decrease' | 'increase' | 'left' | 'right' | 'up' | 'down';
 
@@ -17,7 +18,12 @@ const DIRECTIONS_BY_USAGE: Partial<Record<ActionUsage, Direction[]>> = {
   pad: ['left', 'right', 'up', 'down'],
 };
 
-const ShortcutEditor = ({ usage, draft, onChange }: EditorProps) => {
+const ShortcutEditor = ({
+  usage,
+  draft,
+  buttons,
+  onChange,
+}: KindEditorProps) => {
   const { t } = useTranslation();
   const directions = DIRECTIONS_BY_USAGE[usage];
   const [field, setField] = useState<string>(directions?.[0] ?? 'keys');
@@ -37,23 +43,26 @@ const ShortcutEditor = ({ usage, draft, onChange }: EditorProps) => {
   return (
     <>
       {directions && (
-        <SegmentedControl<string>
-          label={t('actions.shortcut.direction')}
-          options={directions.map(direction => ({
-            value: direction,
-            label: [
-              t(`actions.shortcut.${direction}`),
-              formatShortcut(shortcuts[direction]) ||
-                t('actions.shortcut.unset'),
-            ].join('\n'),
-          }))}
-          value={field}
-          onChange={setField}
-        />
+        <LeftToRight>
+          <SegmentedControl<string>
+            label={t('actions.shortcut.direction')}
+            options={directions.map(direction => ({
+              value: direction,
+              label: [
+                t(`actions.shortcut.${direction}`),
+                formatShortcut(shortcuts[direction]) ||
+                  t('actions.shortcut.unset'),
+              ].join('\n'),
+            }))}
+            value={field}
+            onChange={setField}
+          />
+        </LeftToRight>
       )}
       <ShortcutRecorder
         key={field}
         shortcut={shortcuts[field]}
+        buttons={buttons}
         onChange={handleChange}
       />
     </>

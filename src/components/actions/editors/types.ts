@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { Action } from '../../../types/action';
 import type { ActionUsage } from '../../../utils/actions/actionUsage';
 
@@ -11,6 +12,8 @@ export interface EditorProps {
 
 /** What the form passes to the outermost editor of a kind. */
 export interface KindEditorProps extends EditorProps {
+  /** The form's buttons, when the editor lays them out. */
+  buttons?: ReactNode;
   onCreateMacro(): void;
 }
 
