@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACING } from '../../constants/design';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectPlugins } from '../../store/plugins/selectors';
 import type { ActionKind } from '../../types/action';
 import IconTile from '../IconTile';
@@ -22,12 +23,17 @@ const KindTile = ({ kind, isSelected, onPress }: KindTileProps) => {
   const styles = useStyles();
   const isSupported = useIsKindSupported(kind);
   const pluginCount = useAppSelector(state => selectPlugins(state).length);
+  const { isPhoneLandscape } = useWindowLayout();
   const { icon, tone } = KIND_APPEARANCES[kind];
   return (
     <Touchable
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.tile, isSelected && styles.selected]}
+      style={[
+        styles.tile,
+        isPhoneLandscape ? styles.threePerRow : styles.twoPerRow,
+        isSelected && styles.selected,
+      ]}
     >
       <IconTile icon={icon} tone={isSupported ? tone : 'neutral'} size={36} />
       <View style={styles.labels}>
@@ -44,7 +50,6 @@ const KindTile = ({ kind, isSelected, onPress }: KindTileProps) => {
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     minHeight: 62,
     flexDirection: 'row',
@@ -58,6 +63,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  twoPerRow: { flexBasis: '40%' },
+  threePerRow: { flexBasis: '30%' },
   selected: { borderColor: tones.accent.foreground },
   labels: { flex: 1, alignItems: 'flex-start', gap: 2 },
   hint: { fontSize: 11, lineHeight: 14 },

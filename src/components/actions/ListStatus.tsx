@@ -3,11 +3,13 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { describeFailure } from '../../i18n/describeFailure';
 import type { Result } from '../../types/result';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import LoadingState from '../LoadingState';
+import Notice from '../Notice';
 
 /** A list that the computer supplies. */
 export interface ListSource {
@@ -27,6 +29,7 @@ interface ListStatusProps {
 /** Explains why a list has no rows. */
 const ListStatus = ({ source, isFiltered }: ListStatusProps) => {
   const { t } = useTranslation();
+  const { isPhoneLandscape } = useWindowLayout();
   if (!source || (source.result?.ok && isFiltered)) {
     return (
       <EmptyState
@@ -49,13 +52,21 @@ const ListStatus = ({ source, isFiltered }: ListStatusProps) => {
       />
     );
   }
+  const icon = result.ok ? Inbox : CircleAlert;
+  const tone = result.ok ? 'neutral' : 'warning';
+  const title = result.ok ? emptyTitle : describeFailure(t, result);
+  if (isPhoneLandscape) {
+    return (
+      <Notice
+        icon={icon}
+        tone={tone}
+        message={`${title}\n${typeHint}`}
+        action={{ label: t('common.retry'), onPress: reload }}
+      />
+    );
+  }
   return (
-    <EmptyState
-      icon={result.ok ? Inbox : CircleAlert}
-      tone={result.ok ? 'neutral' : 'warning'}
-      title={result.ok ? emptyTitle : describeFailure(t, result)}
-      message={typeHint}
-    >
+    <EmptyState icon={icon} tone={tone} title={title} message={typeHint}>
       <Button variant="outlined" label={t('common.retry')} onPress={reload} />
     </EmptyState>
   );
