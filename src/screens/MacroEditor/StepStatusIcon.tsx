@@ -14,7 +14,7 @@ interface StepStatusIconProps {
 
 const STATUS_APPEARANCE = {
   running: { icon: Play, tone: 'accent' },
-  done: { icon: Check, tone: 'accent' },
+  done: { icon: Check, tone: 'green' },
   skipped: { icon: SkipForward, tone: 'neutral' },
   failed: { icon: CircleX, tone: 'danger' },
   stopped: { icon: CircleStop, tone: 'secondary' },

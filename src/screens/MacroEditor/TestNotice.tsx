@@ -29,7 +29,7 @@ const TestNotice = ({ isConnected, progress }: TestNoticeProps) => {
   const { result, reachedIndexes } = progress;
   if (result.ok) {
     return (
-      <Notice tone="accent" icon={Check} message={t('macros.test.passed')} />
+      <Notice tone="green" icon={Check} message={t('macros.test.passed')} />
     );
   }
   if (result.error === 'cancelled') {
