@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
@@ -22,10 +23,20 @@ const StepGuide = memo(() => {
           {...STEP_APPEARANCE[type]}
           title={t(`macros.types.${type}.short`)}
           subtitle={t(`macros.types.${type}.help`)}
+          style={styles.legendRow}
         />
       ))}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  // Without a card, the row does not look pressable.
+  legendRow: {
+    paddingVertical: 0,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
 });
 
 export default StepGuide;
