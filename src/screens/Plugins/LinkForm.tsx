@@ -27,7 +27,7 @@ const LinkForm = ({ onSelect }: LinkFormProps) => {
     <>
       <TextField
         label={t('plugins.install.link')}
-        placeholder="https://example.com/plugin.json"
+        placeholder="https://…/plugin.json"
         hint={t('plugins.install.linkHint')}
         error={isInvalid ? t('plugins.install.invalidLink') : null}
         value={text}
