@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../constants/design';
@@ -13,6 +13,7 @@ interface NoticeProps {
   tone?: ToneName;
   icon?: LucideIcon;
   action?: { label: string; onPress(): void };
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A one-line report of what happened, with the next action beside it. */
@@ -21,8 +22,14 @@ const Notice = ({
   tone = 'warning',
   icon = CircleAlert,
   action,
+  style,
 }: NoticeProps) => (
-  <Card role="alert" aria-live="polite" tone={tone} style={styles.notice}>
+  <Card
+    role="alert"
+    aria-live="polite"
+    tone={tone}
+    style={[styles.notice, style]}
+  >
     <Icon icon={icon} size={18} tone={tone} />
     <View style={styles.message}>
       <Text variant="caption" tone={tone}>

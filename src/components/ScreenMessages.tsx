@@ -1,9 +1,10 @@
 import { useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { MAX_COLUMN_WIDTH, SPACING } from '../constants/design';
+import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { CurrentToastContext, useToast } from '../hooks/useToast';
 import { selectHasUnsavedRecords } from '../store/persistence/slice';
@@ -12,6 +13,7 @@ import Notice from './Notice';
 /** The toast and the failed-save report, which float above a screen's bottom bar. */
 const ScreenMessages = () => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const toast = useContext(CurrentToastContext);
   const showToast = useToast();
   const hasUnsavedRecords = useAppSelector(selectHasUnsavedRecords);
@@ -35,6 +37,7 @@ const ScreenMessages = () => {
           tone="neutral"
           icon={Info}
           message={toast.message}
+          style={styles.toast}
           action={
             toast.action && { label: toast.action.label, onPress: handleAction }
           }
@@ -44,7 +47,7 @@ const ScreenMessages = () => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   container: {
     position: 'absolute',
     bottom: SPACING.gap,
@@ -54,6 +57,11 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingHorizontal: SPACING.gutter,
   },
-});
+  toast: {
+    borderColor: colors.track,
+    backgroundColor: colors.input,
+    boxShadow: `0 4px 14px ${colors.shadow}`,
+  },
+}));
 
 export default ScreenMessages;
