@@ -24,11 +24,15 @@ const MacroEditorScreen = ({ route }: ScreenProps<'MacroEditor'>) => {
     null,
   );
 
-  const { revealStep } = scroller;
+  const { revealStep, centerStep } = scroller;
   const selectedIndex = editor.selected?.index;
   const reachedIndex = test.progress?.reachedIndexes.at(-1);
+  const failedIndex =
+    test.progress?.result?.ok === false ? reachedIndex : undefined;
   useEffect(() => revealStep(selectedIndex), [revealStep, selectedIndex]);
   useEffect(() => revealStep(reachedIndex), [revealStep, reachedIndex]);
+  // A failure makes its card taller and the list shorter, which can hide a visible step.
+  useEffect(() => centerStep(failedIndex), [centerStep, failedIndex]);
 
   const saveWithName = (name: string) => {
     draft.saveAndClose(name);

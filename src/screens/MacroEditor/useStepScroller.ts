@@ -6,20 +6,26 @@ import type { StepListItem } from './useStepListItems';
 /** A new row must be measured before the list can scroll to it. */
 const LAYOUT_DELAY_MS = 80;
 
-/** Scrolls a step into view, unless it is already between two visible steps. */
+interface ScrollTarget {
+  index: number;
+  isForced?: boolean;
+}
+
+/** `centerStep` scrolls a step to the middle. `revealStep` does so unless it is between two visible steps. */
 export function useStepScroller(stepCount: number) {
   const listRef = useRef<FlatList<StepListItem>>(null);
   const innerIndexesRef = useRef<(number | null)[]>([]);
-  const [target, setTarget] = useState<{ index: number } | null>(null);
+  const [target, setTarget] = useState<ScrollTarget | null>(null);
 
   useEffect(() => {
     if (!target) {
       return;
     }
     const timer = setTimeout(() => {
-      const { index } = target;
+      const { index, isForced } = target;
+      const isVisible = innerIndexesRef.current.includes(index);
       setTarget(null);
-      if (index < stepCount && !innerIndexesRef.current.includes(index)) {
+      if (index < stepCount && (isForced || !isVisible)) {
         listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
       }
     }, LAYOUT_DELAY_MS);
@@ -29,6 +35,12 @@ export function useStepScroller(stepCount: number) {
   const revealStep = useCallback((index: number | undefined) => {
     if (index !== undefined) {
       setTarget({ index });
+    }
+  }, []);
+
+  const centerStep = useCallback((index: number | undefined) => {
+    if (index !== undefined) {
+      setTarget({ index, isForced: true });
     }
   }, []);
 
@@ -52,7 +64,7 @@ export function useStepScroller(stepCount: number) {
     [],
   );
 
-  return { listRef, listHandlers, revealStep };
+  return { listRef, listHandlers, revealStep, centerStep };
 }
 
 export type StepScroller = ReturnType<typeof useStepScroller>;
