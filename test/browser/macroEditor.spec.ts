@@ -1,3 +1,4 @@
+import { ActionPicker } from '../harness/ActionPicker';
 import { VIEWPORTS } from '../harness/environment';
 import { expect, test } from '../harness/macroFixtures';
 import {
@@ -179,4 +180,21 @@ test.describe('a draft', () => {
     await expect(page.getByText('2 steps')).toBeVisible();
     await expect(app.getButton('Continue')).toBeHidden();
   });
+});
+
+test('a rotation keeps the picker of a new action step', async ({
+  app,
+  page,
+  macros,
+}) => {
+  const picker = new ActionPicker(app);
+  await macros.launchEditor([FIRST]);
+  await macros.addStep('action');
+  await picker.getChoice('Click text').click();
+  await picker.typeText('Publish');
+
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await picker.pressButtons('Use this');
+
+  await macros.expectSteps('first', 'Publish');
 });

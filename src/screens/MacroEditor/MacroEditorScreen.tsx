@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ActionPickerSheet from '../../components/actions/ActionPickerSheet';
 import DiscardGuard from '../../components/DiscardGuard';
 import NameSheet from '../../components/NameSheet';
 import { useToast } from '../../hooks/useToast';
@@ -23,6 +24,9 @@ const MacroEditorScreen = ({ route }: ScreenProps<'MacroEditor'>) => {
   const [namePurpose, setNamePurpose] = useState<'rename' | 'save' | null>(
     null,
   );
+  // A rotation remounts the palette, so the picker's state is here.
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = useCallback(() => setIsPickerOpen(true), []);
 
   const { revealStep, centerStep } = scroller;
   const selectedIndex = editor.selected?.index;
@@ -57,6 +61,7 @@ const MacroEditorScreen = ({ route }: ScreenProps<'MacroEditor'>) => {
             insertionIndex={editor.insertionIndex}
             stepCount={draft.steps.length}
             commands={editor.commands}
+            onAddAction={openPicker}
           />
         }
         bar={
@@ -70,6 +75,16 @@ const MacroEditorScreen = ({ route }: ScreenProps<'MacroEditor'>) => {
           />
         }
         onRename={() => setNamePurpose('rename')}
+      />
+      <ActionPickerSheet
+        isOpen={isPickerOpen}
+        usage="macroStep"
+        onSelect={action =>
+          editor.commands.insertSteps(editor.insertionIndex, [
+            { type: 'action', action },
+          ])
+        }
+        onClose={() => setIsPickerOpen(false)}
       />
       <NameSheet
         isOpen={namePurpose !== null}

@@ -1,8 +1,7 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import ActionPickerSheet from '../../components/actions/ActionPickerSheet';
 import CommandTile from '../../components/CommandTile';
 import HistoryButtons from '../../components/HistoryButtons';
 import { STEP_APPEARANCE } from '../../components/macros/stepAppearance';
@@ -16,6 +15,7 @@ type StepPaletteProps = MacroDraft['history'] & {
   insertionIndex: number;
   stepCount: number;
   commands: StepCommands;
+  onAddAction(): void;
 };
 
 function describeInsertion(
@@ -33,13 +33,18 @@ function describeInsertion(
 
 /** The tiles that add a step at the insertion point, with Undo and Redo. */
 const StepPalette = memo(
-  ({ insertionIndex, stepCount, commands, ...history }: StepPaletteProps) => {
+  ({
+    insertionIndex,
+    stepCount,
+    commands,
+    onAddAction,
+    ...history
+  }: StepPaletteProps) => {
     const { t } = useTranslation();
-    const [isPickerOpen, setIsPickerOpen] = useState(false);
 
     const handleAdd = (type: PaletteType) => {
       if (type === 'action') {
-        setIsPickerOpen(true);
+        onAddAction();
       } else {
         commands.insertSteps(insertionIndex, NEW_STEPS[type], {
           isInspecting: true,
@@ -68,14 +73,6 @@ const StepPalette = memo(
             />
           ))}
         </View>
-        <ActionPickerSheet
-          isOpen={isPickerOpen}
-          usage="macroStep"
-          onSelect={action =>
-            commands.insertSteps(insertionIndex, [{ type: 'action', action }])
-          }
-          onClose={() => setIsPickerOpen(false)}
-        />
       </View>
     );
   },
