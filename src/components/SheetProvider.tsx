@@ -5,6 +5,7 @@ import {
   type SheetContent,
   type SheetStack,
 } from '../hooks/useSheetStack';
+import { useStableCallback } from '../hooks/useStableCallback';
 import SheetLayer from './SheetLayer';
 import { COVERED_PROPS } from './SheetPanel';
 
@@ -16,8 +17,7 @@ interface SheetEntry {
   id: string;
   content: SheetContent;
   isSuspended: boolean;
-  /** Both `closed` and `dismissed` are exiting. The owner of a `dismissed` sheet still has it open. */
-  status: 'open' | 'closed' | 'dismissed';
+  isExiting: boolean;
 }
 
 function updateEntry(
@@ -36,36 +36,31 @@ function updateEntry(
  */
 const SheetProvider = ({ children }: SheetProviderProps) => {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
-  const topEntry = entries
-    .filter(({ status, isSuspended }) => status === 'open' && !isSuspended)
-    .at(-1);
+  const visibleEntries = entries.filter(
+    ({ isExiting, isSuspended }) => !isExiting && !isSuspended,
+  );
+  const topEntry = visibleEntries.at(-1);
 
+  const dismissSheets = useStableCallback(() =>
+    visibleEntries.forEach(({ content }) => content.onClose()),
+  );
   const stack = useMemo<SheetStack>(
     () => ({
       showSheet: (id, content, isSuspended) =>
         setEntries(current =>
           current.some(entry => entry.id === id)
             ? updateEntry(current, id, { content, isSuspended })
-            : [...current, { id, content, isSuspended, status: 'open' }],
+            : [...current, { id, content, isSuspended, isExiting: false }],
         ),
       closeSheet: id =>
-        setEntries(current => updateEntry(current, id, { status: 'closed' })),
-      dismissSheets: () =>
-        setEntries(current =>
-          current.map(entry =>
-            entry.status === 'open' ? { ...entry, status: 'dismissed' } : entry,
-          ),
-        ),
+        setEntries(current => updateEntry(current, id, { isExiting: true })),
+      dismissSheets,
     }),
-    [],
+    [dismissSheets],
   );
 
-  const removeEntry = ({ id, status, content }: SheetEntry) => {
+  const removeEntry = (id: string) =>
     setEntries(current => current.filter(entry => entry.id !== id));
-    if (status === 'dismissed') {
-      content.onClose();
-    }
-  };
 
   return (
     <SheetStackContext value={stack}>
@@ -82,9 +77,9 @@ const SheetProvider = ({ children }: SheetProviderProps) => {
           key={entry.id}
           content={entry.content}
           isTop={entry === topEntry}
-          isExiting={entry.status !== 'open'}
+          isExiting={entry.isExiting}
           isSuspended={entry.isSuspended}
-          onExited={() => removeEntry(entry)}
+          onExited={() => removeEntry(entry.id)}
         />
       ))}
     </SheetStackContext>

@@ -20,7 +20,7 @@ export interface SheetStack {
   /** Adds a sheet on top, or updates the one that has `sheetId`. A suspended sheet is hidden and stays mounted. */
   showSheet(sheetId: string, content: SheetContent, isSuspended: boolean): void;
   closeSheet(sheetId: string): void;
-  /** Uncovers the screen. Once a sheet has exited, its owner receives onClose if isOpen is still true. */
+  /** Calls the onClose of every visible sheet. */
   dismissSheets(): void;
 }
 
