@@ -1,4 +1,5 @@
 import { buildControl, buildLayout } from '../builders';
+import { VIEWPORTS } from '../harness/environment';
 import { expect, test } from '../harness/layoutFixtures';
 import { APPS } from '../harness/StandInComputer';
 
@@ -112,6 +113,22 @@ test('a layout can be shown in the second pane', async ({
   await expect(
     page.getByTestId('pane-1').getByTestId('control-spotify.play'),
   ).toBeVisible();
+});
+
+test('a phone in landscape shows the whole preview beside its commands', async ({
+  app,
+  page,
+  screens,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await app.launchPaired({ layouts: [RETOUCH] });
+
+  await screens.openPreview('Retouch');
+
+  await expect(page.getByRole('img', { name: 'Dégradé' })).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(app.getButton('Show on deck')).toBeInViewport({ ratio: 1 });
 });
 
 test('assigning an app takes it from the other layout', async ({

@@ -95,7 +95,10 @@ const LayoutList = memo(
           setIsScrolled(nativeEvent.contentOffset.y > 0)
         }
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          rows.length === 0 && styles.centered,
+        ]}
         ListEmptyComponent={
           <LibraryEmptyState
             query={query.trim()}
@@ -110,6 +113,7 @@ const LayoutList = memo(
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.card },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   heading: { paddingVertical: SPACING.small },
   row: {
     flexDirection: 'row',
