@@ -38,6 +38,22 @@ test('with location denied, turning weather on asks for a city and shows its for
   ).toContainText(/\d+°/);
 });
 
+test('a phone in landscape shows Done after a city is found', async ({
+  app,
+  page,
+  server,
+  widgets,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+  await app.launchPaired({ apiUrl: server.url });
+  await widgets.openSettings();
+  await app.getButton('Enter a city').click();
+
+  await widgets.enterCity('sao paulo');
+
+  await expect(app.getButton('Done')).toBeInViewport({ ratio: 1 });
+});
+
 test('location is asked for only when prayer times are turned on, which need no server', async ({
   app,
   page,

@@ -8,6 +8,7 @@ import TextField from '../../components/TextField';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import {
   locateCity,
   type CitySearchError,
@@ -28,11 +29,12 @@ interface CityFormProps {
 
 const MAX_CITY_LENGTH = 100;
 
-/** Looks a city up, then shows its widget so that the user can check that it is the right one. */
+/** Looks a city up, then names it and, where there is room, shows its widget for the user to check. */
 const CityForm = ({ deviceError, onDone }: CityFormProps) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { device } = useRuntime().services;
+  const { isPhoneLandscape } = useWindowLayout();
   const location = useAppSelector(selectWidgetLocation);
   const isWeatherEnabled =
     useAppSelector(selectWidgetConfigs).weather.isEnabled;
@@ -51,6 +53,11 @@ const CityForm = ({ deviceError, onDone }: CityFormProps) => {
     setIsSearching(false);
   };
 
+  const preview = isWeatherEnabled ? (
+    <WeatherPreview />
+  ) : (
+    <WidgetPreview kind="prayer" />
+  );
   return (
     <>
       {deviceError && !foundLocation && (
@@ -89,11 +96,7 @@ const CityForm = ({ deviceError, onDone }: CityFormProps) => {
       />
       {foundLocation ? (
         <>
-          {isWeatherEnabled ? (
-            <WeatherPreview />
-          ) : (
-            <WidgetPreview kind="prayer" />
-          )}
+          {!isPhoneLandscape && preview}
           <Button label={t('common.done')} onPress={onDone} />
         </>
       ) : (
