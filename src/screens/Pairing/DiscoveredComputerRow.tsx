@@ -29,7 +29,10 @@ const DiscoveredComputerRow = ({
   return (
     <ListRow
       title={computer.name}
-      subtitle={`${computer.osVersion} · ${t(`pairing.status.${status}`)}`}
+      subtitle={t('pairing.computerSummary', {
+        osVersion: computer.osVersion,
+        status: t(`pairing.status.${status}`),
+      })}
       leading={
         <IconTile
           icon={/macbook/i.test(computer.name) ? Laptop : Monitor}

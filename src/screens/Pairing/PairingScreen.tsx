@@ -18,6 +18,7 @@ import Checklist from './Checklist';
 import CodeSheet from './CodeSheet';
 import DiscoveredComputerRow from './DiscoveredComputerRow';
 import DiscoveryHeader from './DiscoveryHeader';
+import SkeletonRows from './SkeletonRows';
 import { useDiscovery } from './useDiscovery';
 import { usePairing } from './usePairing';
 
@@ -73,15 +74,16 @@ const PairingScreen = ({ navigation }: ScreenProps<'Pairing'>) => {
       <ScrollContent
         contentContainerStyle={[
           styles.content,
-          (isLandscape || isTablet) && styles.centered,
+          (isLandscape || isTablet || status === 'denied') && styles.centered,
           isLandscape && styles.landscape,
         ]}
       >
         <View style={columnStyle}>
           <DiscoveryHeader status={status} />
         </View>
-        {status === 'found' && (
+        {(status === 'searching' || status === 'found') && (
           <Section label={t('pairing.listLabel')} style={columnStyle}>
+            {status === 'searching' && <SkeletonRows />}
             {computers.map(computer => (
               <DiscoveredComputerRow
                 key={computer.id}
