@@ -2,10 +2,9 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Columns from '../../components/Columns';
 import Screen from '../../components/Screen';
-import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
+import SummaryLayout from '../../components/SummaryLayout';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useComputerQuery } from '../../hooks/useComputerQuery';
@@ -47,24 +46,18 @@ const BackupScreen = () => {
         />
       }
     >
-      <ScrollContent>
-        <Columns>
-          <DeviceSection status={status} />
-          {result?.ok && result.data.length > 0 ? (
-            <SnapshotList
-              snapshots={result.data}
-              onSelect={restore.openSheet}
-            />
-          ) : (
-            <Section label={t('backup.list.title')}>
-              <Card>
-                <ListPlaceholder result={result} onReload={reload} />
-              </Card>
-            </Section>
-          )}
-        </Columns>
+      <SummaryLayout summary={<DeviceSection status={status} />}>
+        {result?.ok && result.data.length > 0 ? (
+          <SnapshotList snapshots={result.data} onSelect={restore.openSheet} />
+        ) : (
+          <Section label={t('backup.list.title')}>
+            <Card>
+              <ListPlaceholder result={result} onReload={reload} />
+            </Card>
+          </Section>
+        )}
         <ExplanationSection />
-      </ScrollContent>
+      </SummaryLayout>
       {restore.snapshot && (
         <RestoreSheet snapshot={restore.snapshot} restore={restore} />
       )}

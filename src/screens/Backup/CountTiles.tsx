@@ -19,6 +19,9 @@ const TILES = [
   { collection: 'voiceCommands', icon: Mic, tone: 'red' },
 ] as const;
 
+/** At a larger scale, one word would not fit a third of a phone's width. */
+const MAX_LABEL_SCALE = 1.15;
+
 const CountTiles = ({ counts }: CountTilesProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,7 +35,12 @@ const CountTiles = ({ counts }: CountTilesProps) => {
               {t('backup.amount', { amount: counts[collection] })}
             </Text>
           </View>
-          <Text variant="caption" tone="secondary" style={styles.label}>
+          <Text
+            variant="caption"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            style={styles.label}
+          >
             {t(`backup.collection.${collection}`)}
           </Text>
         </View>
@@ -42,19 +50,20 @@ const CountTiles = ({ counts }: CountTilesProps) => {
 };
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  tiles: { flexDirection: 'row', gap: SPACING.small },
   tile: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
-    padding: SPACING.gap,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.gap,
     borderWidth: 1,
     borderRadius: RADIUS.card,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
   amount: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  label: { textAlign: 'center' },
+  label: { fontSize: 12, textAlign: 'center' },
 }));
 
 export default CountTiles;

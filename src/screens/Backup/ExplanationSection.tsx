@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
-import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectActiveComputer } from '../../store/computers/selectors';
 
@@ -20,24 +18,16 @@ const ExplanationSection = () => {
   const computer = useAppSelector(selectActiveComputer)?.name;
   return (
     <Section label={t('backup.about.title')}>
-      <View style={styles.topics}>
-        {TOPICS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            title={t(`backup.about.${name}.title`)}
-            subtitle={t(`backup.about.${name}.message`, { computer })}
-            style={styles.topic}
-          />
-        ))}
-      </View>
+      {TOPICS.map(({ name, icon }) => (
+        <ListRow
+          key={name}
+          icon={icon}
+          title={t(`backup.about.${name}.title`)}
+          subtitle={t(`backup.about.${name}.message`, { computer })}
+        />
+      ))}
     </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  topics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
-  topic: { flexGrow: 1, flexBasis: 240 },
-});
 
 export default ExplanationSection;
