@@ -50,6 +50,29 @@ test('switching computers sends presses to the selected one', async ({
   }
 });
 
+test("the active computer's menu has no switch command", async ({
+  app,
+  page,
+}) => {
+  await app.launchPaired();
+  await openFromToolbar(page, 'Settings');
+
+  await app.getButton('Studio Mac Connected').click();
+
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
+    'Forget',
+  ]);
+});
+
+test("a computer's menu shows its address", async ({ app, page }) => {
+  await app.launchPaired();
+  await openFromToolbar(page, 'Settings');
+
+  await app.getButton('Studio Mac Connected').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Address: 127.0.0.1');
+});
+
 test('with haptics off, a key press plays none', async ({
   app,
   page,

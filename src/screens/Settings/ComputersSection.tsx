@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,8 +7,9 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
-import MenuSheet from '../../components/MenuSheet';
+import MenuSheet, { type MenuSheetItem } from '../../components/MenuSheet';
 import Section from '../../components/Section';
+import Text from '../../components/Text';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useToast } from '../../hooks/useToast';
@@ -49,6 +51,18 @@ const ComputersSection = () => {
     }
   };
 
+  const createSwitchItem = ({ id }: Computer): MenuSheetItem => ({
+    label: t('settings.computers.switch'),
+    icon: ArrowLeftRight,
+    onSelect: () => dispatch(updateSettings({ activeComputerId: id })),
+  });
+  const forgetItem: MenuSheetItem = {
+    label: t('settings.computers.forget'),
+    icon: Unlink,
+    tone: 'danger',
+    onSelect: () => setOpenSheet('forget'),
+  };
+
   return (
     <Section label={t('settings.computers.title')}>
       {computers.map(computer => (
@@ -70,23 +84,17 @@ const ComputersSection = () => {
           <MenuSheet
             isOpen={openSheet === 'menu'}
             title={selected.name}
-            items={[
-              {
-                label: t('settings.computers.switch'),
-                icon: ArrowLeftRight,
-                isDisabled: selected.id === activeId,
-                onSelect: () =>
-                  dispatch(updateSettings({ activeComputerId: selected.id })),
-              },
-              {
-                label: t('settings.computers.forget'),
-                icon: Unlink,
-                tone: 'danger',
-                onSelect: () => setOpenSheet('forget'),
-              },
-            ]}
+            items={
+              selected.id === activeId
+                ? [forgetItem]
+                : [createSwitchItem(selected), forgetItem]
+            }
             onClose={closeSheet}
-          />
+          >
+            <Text tone="secondary" style={styles.address}>
+              {t('settings.computers.address', { host: selected.host })}
+            </Text>
+          </MenuSheet>
           <ConfirmSheet
             isOpen={openSheet === 'forget'}
             title={t('settings.computers.forgetTitle', { name: selected.name })}
@@ -100,5 +108,9 @@ const ComputersSection = () => {
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  address: { textAlign: 'center' },
+});
 
 export default ComputersSection;
