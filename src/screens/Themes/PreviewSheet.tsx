@@ -12,7 +12,7 @@ interface PreviewSheetProps extends ThemePreviewProps {
 }
 
 /** The sheet's handle, title and padding, and the part of the gallery that stays visible above it. */
-const RESERVED_HEIGHT = { portrait: 150, landscape: 105 };
+const RESERVED_HEIGHT = { portrait: 134, landscape: 88 };
 
 const PreviewSheet = ({
   isOpen,

@@ -70,7 +70,10 @@ const ThemeList = ({
       maxToRenderPerBatch={2}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        rows.length === 0 && styles.centered,
+      ]}
       ListEmptyComponent={emptyState}
     />
   );
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.tight,
   },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: SPACING.gap, paddingBottom: SPACING.gap },
 });
 

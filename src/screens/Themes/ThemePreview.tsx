@@ -9,6 +9,7 @@ import ThemedLayoutPreview from '../../components/ThemedLayoutPreview';
 import { SPACING } from '../../constants/design';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsRightToLeft } from '../../hooks/useIsRightToLeft';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { selectFocusedPane } from '../../store/deck/selectors';
 import { describeStyle } from './galleryRows';
 import ThemeActions from './ThemeActions';
@@ -33,6 +34,7 @@ const ThemePreview = ({ gallery, onCommand }: ThemePreviewProps) => {
   const [previousIcon, nextIcon] = useIsRightToLeft()
     ? [ChevronRight, ChevronLeft]
     : [ChevronLeft, ChevronRight];
+  const { isPhoneLandscape } = useWindowLayout();
   const isOnlyTheme = visibleThemes.every(visible => visible === theme);
   return (
     <View style={styles.fill}>
@@ -52,28 +54,37 @@ const ThemePreview = ({ gallery, onCommand }: ThemePreviewProps) => {
       >
         <ThemedLayoutPreview theme={theme} layout={layout} mode="static" />
       </View>
-      <View style={styles.stepper}>
-        <IconButton
-          icon={previousIcon}
-          label={t('themes.previous')}
-          isDisabled={isOnlyTheme}
-          onPress={() => stepPreview(-1)}
-        />
-        <Text variant="caption" tone="secondary" style={styles.style}>
-          {describeStyle(t, theme)}
-        </Text>
-        <IconButton
-          icon={nextIcon}
-          label={t('themes.next')}
-          isDisabled={isOnlyTheme}
-          onPress={() => stepPreview(1)}
-        />
+      <View style={isPhoneLandscape && styles.inlineFooter}>
+        <View style={[styles.stepper, isPhoneLandscape && styles.fill]}>
+          <IconButton
+            icon={previousIcon}
+            label={t('themes.previous')}
+            isDisabled={isOnlyTheme}
+            onPress={() => stepPreview(-1)}
+          />
+          <Text
+            variant="caption"
+            tone="secondary"
+            maxFontSizeMultiplier={1.2}
+            style={styles.style}
+          >
+            {describeStyle(t, theme)}
+          </Text>
+          <IconButton
+            icon={nextIcon}
+            label={t('themes.next')}
+            isDisabled={isOnlyTheme}
+            onPress={() => stepPreview(1)}
+          />
+        </View>
+        <View style={isPhoneLandscape && styles.inlineActions}>
+          <ThemeActions
+            isBuiltIn={theme.builtIn}
+            isActive={theme === activeTheme}
+            onCommand={onCommand}
+          />
+        </View>
       </View>
-      <ThemeActions
-        isBuiltIn={theme.builtIn}
-        isActive={theme === activeTheme}
-        onCommand={onCommand}
-      />
     </View>
   );
 };
@@ -82,7 +93,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   notice: { marginBottom: SPACING.gap },
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  style: { flex: 1, textAlign: 'center' },
+  style: { flex: 1, paddingVertical: SPACING.tight, textAlign: 'center' },
+  inlineFooter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: SPACING.gap,
+  },
+  inlineActions: { flex: 1.5 },
 });
 
 export default ThemePreview;
