@@ -89,6 +89,7 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     alignItems: 'center',
     gap: SPACING.small,
     paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.tight,
     borderWidth: 1,
     borderRadius: RADIUS.control,
     borderColor: colors.border,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
+import { useIsRightToLeft } from '../../hooks/useIsRightToLeft';
 import { parseHexColor } from '../../utils/themes/colorInput';
 
 interface HexFieldProps {
@@ -16,6 +17,7 @@ const UNFINISHED_CODE = /^\s*#?[0-9a-f]{0,5}$/i;
 /** Applies a code as soon as it is valid. A code that is only unfinished is no error while it is typed. */
 const HexField = ({ color, onChange }: HexFieldProps) => {
   const { t } = useTranslation();
+  const isRightToLeft = useIsRightToLeft();
   const [isFocused, setIsFocused] = useState(false);
   // The typed text is shown until another control changes the color.
   const [entry, setEntry] = useState<{ text: string; color: string } | null>(
@@ -45,7 +47,8 @@ const HexField = ({ color, onChange }: HexFieldProps) => {
           <Text variant="label" tone="secondary">
             {t('themes.editor.hex')}
           </Text>
-          <Icon icon={Hash} size={16} tone="secondary" />
+          {/* A mirrored field would put the prefix after the last digit. */}
+          {!isRightToLeft && <Icon icon={Hash} size={16} tone="secondary" />}
         </>
       }
       autoCapitalize="characters"
