@@ -41,7 +41,5 @@ export const THEME_FONTS: Record<
   },
 };
 
-export const CONDENSED_FONT = THEME_FONTS.Barlow.label;
-
 /** How far text follows the system's text size setting. */
 export const MAX_FONT_SCALE = 1.6;

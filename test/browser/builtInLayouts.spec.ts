@@ -1,5 +1,4 @@
 import type { Locator } from '@playwright/test';
-import photoshop from '../../assets/layouts/photoshop.json';
 import { openFromToolbar } from '../harness/deck';
 import { VIEWPORTS } from '../harness/environment';
 import { expect, test } from '../harness/layoutFixtures';
@@ -11,6 +10,11 @@ const PHONES = [
   { name: 'smallPhone', insets: { top: 20 } },
   { name: 'phoneLandscape', insets: { left: 47, right: 47, bottom: 21 } },
 ] as const;
+
+const CASES = PHONES.flatMap(phone => [
+  { ...phone, deckMode: 'single' },
+  { ...phone, deckMode: 'split' },
+]);
 
 /** Returns the texts in `grid` that are drawn in full. */
 function listUncutTexts(grid: Locator) {
@@ -32,8 +36,8 @@ function listUncutTexts(grid: Locator) {
   );
 }
 
-for (const { name, insets } of PHONES) {
-  test(`no built-in label is cut in the ${name} viewport`, async ({
+for (const { name, insets, deckMode } of CASES) {
+  test(`no built-in label is cut on a ${deckMode} deck in the ${name} viewport`, async ({
     app,
     page,
     computer,
@@ -43,6 +47,9 @@ for (const { name, insets } of PHONES) {
     await page.setViewportSize(VIEWPORTS[name]);
     await setSafeAreaInsets(page, insets);
     await app.launchPaired();
+    if (deckMode === 'split') {
+      await openFromToolbar(page, 'Split');
+    }
     const grid = page.getByTestId('deck-grid');
 
     const cutControlIds: string[] = [];
@@ -52,7 +59,10 @@ for (const { name, insets } of PHONES) {
         bundleId: pattern.replace('*', ''),
         name: layout.name,
       });
-      await page.getByTestId(`control-${layout.controls[0].id}`).waitFor();
+      await page
+        .getByTestId(`control-${layout.controls[0].id}`)
+        .first()
+        .waitFor();
       const uncutTexts = await listUncutTexts(grid);
       cutControlIds.push(
         ...layout.controls
@@ -63,27 +73,5 @@ for (const { name, insets } of PHONES) {
       );
     }
     expect(cutControlIds).toEqual([]);
-  });
-
-  test(`no Photoshop label is cut in a split in the ${name} viewport`, async ({
-    app,
-    page,
-    computer,
-  }) => {
-    await page.setViewportSize(VIEWPORTS[name]);
-    await setSafeAreaInsets(page, insets);
-    await computer.setFrontApp(APPS.photoshop);
-    await app.launchPaired();
-
-    await openFromToolbar(page, 'Split');
-    await page
-      .getByTestId('pane-1')
-      .getByTestId(/^control-/)
-      .first()
-      .waitFor();
-
-    expect(await listUncutTexts(page.getByTestId('pane-0'))).toEqual(
-      expect.arrayContaining(photoshop.controls.map(({ label }) => label)),
-    );
   });
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
-import { CONDENSED_FONT } from '../../constants/fonts';
+import { THEME_FONTS } from '../../constants/fonts';
 import { useTokens } from '../../hooks/useTokens';
 import {
+  fitFontSize,
   LINE_HEIGHT_RATIO,
   MIN_FONT_SIZE,
 } from '../../utils/deck/controlMetrics';
@@ -16,6 +17,9 @@ interface ControlTextProps {
   children: string;
 }
 
+const CONDENSED_FONT = 'Barlow';
+const MAX_CONDENSED_SIZE = 8;
+
 /** Text that is sized to its control, so the system's font scale does not apply. */
 const ControlText = ({
   color,
@@ -26,20 +30,29 @@ const ControlText = ({
   children,
 }: ControlTextProps) => {
   const { labelFont } = useTokens().deck;
-  const defaultFont = fontSize > MIN_FONT_SIZE ? labelFont : CONDENSED_FONT;
+  const isCondensed =
+    fontSize === MIN_FONT_SIZE &&
+    fontFamily === undefined &&
+    maxWidth !== undefined;
+  const font = isCondensed
+    ? {
+        fontFamily: THEME_FONTS[CONDENSED_FONT].label,
+        fontSize: fitFontSize(
+          CONDENSED_FONT,
+          children,
+          maxWidth,
+          MAX_CONDENSED_SIZE,
+        ),
+      }
+    : { fontFamily: fontFamily ?? labelFont, fontSize };
   return (
     <Text
       allowFontScaling={false}
       numberOfLines={lineCount}
       style={[
         styles.text,
-        {
-          color,
-          fontSize,
-          maxWidth,
-          fontFamily: fontFamily ?? defaultFont,
-          lineHeight: fontSize * LINE_HEIGHT_RATIO,
-        },
+        font,
+        { color, maxWidth, lineHeight: font.fontSize * LINE_HEIGHT_RATIO },
       ]}
     >
       {children}

@@ -19,6 +19,8 @@ const USABLE_RATIOS = {
   round: 0.82,
 };
 
+/** How much wider than its estimate, in dp, a text can be without truncation. */
+const ESTIMATE_TOLERANCE = 2;
 const NARROW_CHARACTERS = " fijlrtI1.,:;'!/()";
 const WIDE_CHARACTERS = 'mwMW%@';
 /** Arrows, key symbols and East Asian scripts follow this code point. */
@@ -88,7 +90,8 @@ export function fitFontSize(
   width: number,
   preferredSize: number,
 ): number {
-  const fittingSize = width / estimateTextWidth(font, text);
+  const fittingSize =
+    (width - ESTIMATE_TOLERANCE) / estimateTextWidth(font, text);
   return Math.min(Math.max(fittingSize, MIN_FONT_SIZE), preferredSize);
 }
 
