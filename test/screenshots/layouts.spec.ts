@@ -25,6 +25,7 @@ describeVariants(({ t, captureScreen }) => {
     await captureScreen(page, 'library');
 
     await screens.searchLibrary('zoom');
+    await expect(screens.getItem('Zoom')).toBeVisible();
     await captureScreen(page, 'library-search');
 
     await screens.searchLibrary('Harmonium');
