@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import Globe from 'lucide-react-native/icons/globe';
 import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -10,33 +9,30 @@ import ListRow from '../../components/ListRow';
 import LoadingState from '../../components/LoadingState';
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
-import Sheet from '../../components/Sheet';
 import { useToast } from '../../hooks/useToast';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { describeFailure } from '../../i18n/describeFailure';
 import { getUrlHost } from '../../utils/actions/webAddress';
-import RateSourceForm, { describeSourceFailure } from './RateSourceForm';
-import { useRateSources } from './useRateSources';
+import { describeSourceFailure } from './RateSourceForm';
+import type { RateSources } from './useRateSources';
+
+interface RateSourcesSectionProps extends RateSources {
+  onAdd(): void;
+}
 
 const MAX_SOURCE_COUNT = 4;
 
-const RateSourcesSection = () => {
+const RateSourcesSection = ({
+  result,
+  changeSource,
+  onAdd,
+}: RateSourcesSectionProps) => {
   const { t } = useTranslation();
   const showToast = useToast();
   const showUndoToast = useUndoToast();
-  const { result, changeSource } = useRateSources();
-  const [isFormOpen, setIsFormOpen] = useState(false);
-
-  const addSource = async (url: string) => {
-    const added = await changeSource('addRateSource', url);
-    if (added.ok) {
-      setIsFormOpen(false);
-    }
-    return added;
-  };
 
   const restoreSource = async (url: string) => {
-    const added = await addSource(url);
+    const added = await changeSource('addRateSource', url);
     showToast(added.ok ? null : { message: describeSourceFailure(t, added) });
   };
 
@@ -76,7 +72,7 @@ const RateSourcesSection = () => {
           variant="outlined"
           icon={Plus}
           label={t('widgets.sources.add')}
-          onPress={() => setIsFormOpen(true)}
+          onPress={onAdd}
         />
       )}
       <ListRow
@@ -85,13 +81,6 @@ const RateSourcesSection = () => {
         title={t('widgets.sources.privacyTitle')}
         subtitle={t('widgets.sources.privacy')}
       />
-      <Sheet
-        isOpen={isFormOpen}
-        title={t('widgets.sources.add')}
-        onClose={() => setIsFormOpen(false)}
-      >
-        <RateSourceForm onSubmit={addSource} />
-      </Sheet>
     </Section>
   );
 };

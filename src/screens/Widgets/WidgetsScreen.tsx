@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +21,11 @@ import type { WidgetKind } from '../../types/widget';
 import CityForm from './CityForm';
 import LocationSection from './LocationSection';
 import PrayerSection from './PrayerSection';
+import RateSourceForm from './RateSourceForm';
 import RateSourcesSection from './RateSourcesSection';
 import RatesSection from './RatesSection';
 import { useLocationFlow } from './useLocationFlow';
+import { useRateSources } from './useRateSources';
 import WeatherSection from './WeatherSection';
 import WidgetOrderList from './WidgetOrderList';
 
@@ -33,8 +36,19 @@ const WidgetsScreen = ({ navigation }: ScreenProps<'Widgets'>) => {
   const store = useStore<RootState>();
   const configs = useAppSelector(selectWidgetConfigs);
   const locationFlow = useLocationFlow();
+  // A rotation remounts the sections, so the sheets that hold typed text belong to the screen.
+  const [isSourceFormOpen, setIsSourceFormOpen] = useState(false);
+  const rateSources = useRateSources();
   const hasTwoPanes = useWindowLayout().width >= MIN_TWO_PANE_WIDTH;
   const closeCityEntry = () => locationFlow.setIsCityEntryOpen(false);
+
+  const addRateSource = async (url: string) => {
+    const added = await rateSources.changeSource('addRateSource', url);
+    if (added.ok) {
+      setIsSourceFormOpen(false);
+    }
+    return added;
+  };
 
   const handleToggle = (kind: WidgetKind, isEnabled: boolean) => {
     store.dispatch(setWidgetEnabled({ kind, isEnabled }));
@@ -53,7 +67,12 @@ const WidgetsScreen = ({ navigation }: ScreenProps<'Widgets'>) => {
       <LocationSection flow={locationFlow} />
       {configs.weather.isEnabled && <WeatherSection />}
       {configs.rates.isEnabled && <RatesSection />}
-      {configs.rates.isEnabled && <RateSourcesSection />}
+      {configs.rates.isEnabled && (
+        <RateSourcesSection
+          {...rateSources}
+          onAdd={() => setIsSourceFormOpen(true)}
+        />
+      )}
       <PrayerSection />
     </>
   );
@@ -76,6 +95,7 @@ const WidgetsScreen = ({ navigation }: ScreenProps<'Widgets'>) => {
         />
         {hasTwoPanes && (
           <ScrollContent
+            testID="options-pane"
             style={styles.optionsPane}
             contentContainerStyle={styles.options}
           >
@@ -92,6 +112,13 @@ const WidgetsScreen = ({ navigation }: ScreenProps<'Widgets'>) => {
           deviceError={locationFlow.deviceError}
           onDone={closeCityEntry}
         />
+      </Sheet>
+      <Sheet
+        isOpen={isSourceFormOpen}
+        title={t('widgets.sources.add')}
+        onClose={() => setIsSourceFormOpen(false)}
+      >
+        <RateSourceForm onSubmit={addRateSource} />
       </Sheet>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { selectIsConnected } from '../../store/connection/selectors';
 import { refreshFeed } from '../../store/widgets/refreshFeed';
 import type { Result } from '../../types/result';
 
-interface RateSources {
+export interface RateSources {
   /** The source URLs, or null while they load. */
   result: Result<string[]> | null;
   changeSource(
