@@ -2,6 +2,7 @@ import { BackHandler, TextInput } from 'react-native';
 import './fontScale';
 import './measureLayout';
 import './textAlign';
+import './touchClicks';
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web lacks.
 Object.assign(TextInput.State, {
