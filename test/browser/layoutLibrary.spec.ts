@@ -209,3 +209,15 @@ test('the list scrolls to its last layout', async ({ app, page, screens }) => {
     await expect(screens.getItem('VLC')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
 });
+
+test("a tablet's search result shows its own controls", async ({
+  app,
+  page,
+  screens,
+}) => {
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await app.launchPaired();
+  await screens.openLibrary();
+  await screens.searchLibrary('Photoshop');
+  await expect(screens.getItem('Photoshop')).toContainText('Brush size');
+});

@@ -22,10 +22,12 @@ describeVariants(({ t, captureScreen }) => {
     await screens.closeSheetWith(t('layouts.action.show'));
     await screens.openLibrary();
     await expect(screens.getItem('Audacity')).toBeAttached();
+    await expect(page.getByTestId('preview-placeholder')).toHaveCount(0);
     await captureScreen(page, 'library');
 
     await screens.searchLibrary('zoom');
     await expect(screens.getItem('Zoom')).toBeVisible();
+    await expect(page.getByTestId('preview-placeholder')).toHaveCount(0);
     await captureScreen(page, 'library-search');
 
     await screens.searchLibrary('Harmonium');

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import AppIcon from '../../components/AppIcon';
-import ControlGrid from '../../components/controls/ControlGrid';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
@@ -14,6 +13,7 @@ import { formatNameList } from '../../i18n/describeLayout';
 import { selectVisibleLayouts } from '../../store/deck/selectors';
 import type { Layout } from '../../types/layout';
 import { isFallbackLayout } from '../../utils/layouts/layoutSelection';
+import LayoutPreview from './LayoutPreview';
 import LayoutThumbnail from './LayoutThumbnail';
 import { listMatchingLabels } from '../../utils/layouts/layoutSearch';
 import { useLayoutUsage } from './useLayoutUsage';
@@ -58,14 +58,11 @@ const LayoutCard = memo(
         style={[styles.card, isOnDeck && styles.onDeck]}
       >
         {previewWidth ? (
-          <View aria-hidden>
-            <ControlGrid
-              layout={layout}
-              width={previewWidth}
-              height={previewWidth / 2}
-              mode="static"
-            />
-          </View>
+          <LayoutPreview
+            layout={layout}
+            width={previewWidth}
+            height={previewWidth / 2}
+          />
         ) : null}
         <View style={styles.summary}>
           <AppIcon layout={layout} size={40} />
