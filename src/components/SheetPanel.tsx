@@ -1,12 +1,13 @@
 import { createContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_COLUMN_WIDTH, SPACING, SPRING } from '../constants/design';
 import type { SheetContent } from '../hooks/useSheetStack';
 import { useWindowLayout } from '../hooks/useWindowLayout';
 import SheetBackground from './SheetBackground';
+import SheetBody from './SheetBody';
 import SheetHandle from './SheetHandle';
 import SheetHeader from './SheetHeader';
 
@@ -43,27 +44,6 @@ const SheetPanel = ({
   const insets = useSafeAreaInsets();
   const { width } = useWindowLayout();
 
-  const dialog = (
-    <View
-      role="dialog"
-      aria-label={title}
-      aria-modal
-      // A change of flattening would move a focused input, which closes the keyboard.
-      collapsable={false}
-      {...(!isTop && COVERED_PROPS)}
-      onAccessibilityEscape={onBack ?? onClose}
-      style={[
-        styles.content,
-        { paddingBottom: insets.bottom + SPACING.card },
-        size === 'full' && styles.full,
-      ]}
-    >
-      <SheetHeader title={title} onBack={onBack} />
-      {size === 'full' ? <View style={styles.full}>{children}</View> : children}
-      {footer}
-    </View>
-  );
-
   return (
     <BottomSheet
       // An accessible container would hide its children from VoiceOver.
@@ -83,22 +63,32 @@ const SheetPanel = ({
       style={{ marginHorizontal: Math.max((width - MAX_COLUMN_WIDTH) / 2, 0) }}
       onClose={onClose}
     >
-      <IsInSheetContext value>
-        {size === 'full' ? (
-          dialog
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            {dialog}
-          </BottomSheetScrollView>
-        )}
-      </IsInSheetContext>
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        // A change of flattening would move a focused input, which closes the keyboard.
+        collapsable={false}
+        {...(!isTop && COVERED_PROPS)}
+        onAccessibilityEscape={onBack ?? onClose}
+        style={styles.dialog}
+      >
+        <IsInSheetContext value>
+          <SheetBody
+            size={size}
+            header={<SheetHeader title={title} onBack={onBack} />}
+            footer={footer}
+          >
+            {children}
+          </SheetBody>
+        </IsInSheetContext>
+      </View>
     </BottomSheet>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.card, paddingHorizontal: SPACING.gutter },
-  full: { flex: 1 },
+  dialog: { flex: 1 },
 });
 
 export default SheetPanel;

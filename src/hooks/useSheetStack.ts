@@ -7,7 +7,7 @@ export interface SheetContent {
    * scroll themselves with BottomSheetScrollView or BottomSheetFlatList.
    */
   size?: 'content' | 'full';
-  /** The sheet's buttons. A `full` sheet keeps them at its bottom edge. */
+  /** The sheet's buttons, which stay at its bottom edge where there is room. */
   footer?: ReactNode;
   /** Leaves a sub-view. It adds a Back button and receives Android's Back. */
   onBack?(): void;

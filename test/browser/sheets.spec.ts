@@ -30,3 +30,12 @@ test('a double tap runs the command of a sheet once', async ({
 
   await macros.expectSteps('first', 'first');
 });
+
+test('a sheet that scrolls keeps its buttons in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 340 });
+
+  await expect(app.getButton('Done')).toBeInViewport({ ratio: 1 });
+});

@@ -1,21 +1,17 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
 import Notice from '../../components/Notice';
 import PermissionRow from '../../components/plugins/PermissionRow';
 import PluginOverview from '../../components/plugins/PluginOverview';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import type { PluginReview } from '../../types/plugin';
-import type { PluginInstaller } from './usePluginInstaller';
 
 interface ReviewContentProps {
   review: PluginReview;
-  installer: PluginInstaller;
 }
 
-const ReviewContent = ({ review, installer }: ReviewContentProps) => {
+const ReviewContent = ({ review }: ReviewContentProps) => {
   const { t } = useTranslation();
   const { plugin, installedVersion } = review;
   return (
@@ -50,22 +46,6 @@ const ReviewContent = ({ review, installer }: ReviewContentProps) => {
             : t('plugins.review.startsOff')
         }
       />
-      <ButtonRow>
-        <Button
-          variant="outlined"
-          label={t('common.cancel')}
-          onPress={installer.closeSheet}
-        />
-        <Button
-          label={t(
-            installedVersion
-              ? 'plugins.review.update'
-              : 'plugins.review.install',
-          )}
-          isBusy={installer.isBusy}
-          onPress={() => installer.installReviewed(review)}
-        />
-      </ButtonRow>
     </>
   );
 };
