@@ -1,4 +1,4 @@
-import { useContext, useId, useLayoutEffect } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import {
@@ -18,11 +18,13 @@ const OpenSheet = (content: SheetContent) => {
   const isScreenFocused = useIsFocused();
   const isSuspended = useContext(IsSheetSuspendedContext) || !isScreenFocused;
 
-  useLayoutEffect(
+  // A layout effect would delay the owner's own update until the sheet has rendered.
+  useEffect(
     () => showSheet(sheetId, content, isSuspended),
     [content, isSuspended, sheetId, showSheet],
   );
 
+  // Closing is synchronous, so that no second tap reaches the content.
   useLayoutEffect(() => () => closeSheet(sheetId), [closeSheet, sheetId]);
 
   useLayoutEffect(() => {

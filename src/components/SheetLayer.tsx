@@ -25,6 +25,12 @@ interface SheetLayerProps {
   onExited(): void;
 }
 
+/** View ignores aria-modal, so everything below the top sheet must hide itself. */
+export const COVERED_PROPS = {
+  accessibilityElementsHidden: true,
+  importantForAccessibility: 'no-hide-descendants',
+} as const;
+
 /** Ends without the invisible tail of the spring, during which the screen would take no touch. */
 const EXIT_SPRING = { ...SPRING.sheet, energyThreshold: 1e-5 };
 
@@ -93,9 +99,13 @@ const SheetLayer = ({
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}
       />
-      <Animated.View style={[StyleSheet.absoluteFill, slideStyle]}>
+      <Animated.View
+        // A change of flattening would move a focused input, which closes the keyboard.
+        collapsable={false}
+        {...(!isTop && COVERED_PROPS)}
+        style={[StyleSheet.absoluteFill, slideStyle]}
+      >
         <Pressable
-          accessible={isTop}
           role="button"
           aria-label={t('common.close')}
           onPress={handleClose}
@@ -104,7 +114,6 @@ const SheetLayer = ({
         <IsSheetSuspendedContext value={isSuspended}>
           <SheetPanel
             {...content}
-            isTop={isTop}
             animatedIndex={panelIndex}
             animatedPosition={panelTop}
             onClose={handleClose}

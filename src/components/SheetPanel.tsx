@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BottomSheet from '@gorhom/bottom-sheet';
 import type { SharedValue } from 'react-native-reanimated';
@@ -12,80 +12,75 @@ import SheetHandle from './SheetHandle';
 import SheetHeader from './SheetHeader';
 
 interface SheetPanelProps extends SheetContent {
-  isTop: boolean;
   /** Receives a value from -1 (below the window) to 0 (open). */
   animatedIndex: SharedValue<number>;
   /** Receives the distance of the panel's top edge from the window's. */
   animatedPosition: SharedValue<number>;
 }
 
-/** View ignores aria-modal, so everything below the top sheet must hide itself. */
-export const COVERED_PROPS = {
-  accessibilityElementsHidden: true,
-  importantForAccessibility: 'no-hide-descendants',
-} as const;
-
 export const IsInSheetContext = createContext(false);
 
 const FULL_SNAP_POINTS = ['94%'];
 
 /** Slides in when it mounts, follows a drag and stays above the keyboard. */
-const SheetPanel = ({
-  title,
-  size = 'content',
-  footer,
-  isTop,
-  animatedIndex,
-  animatedPosition,
-  onBack,
-  onClose,
-  children,
-}: SheetPanelProps) => {
-  const insets = useSafeAreaInsets();
-  const { width } = useWindowLayout();
+const SheetPanel = memo(
+  ({
+    title,
+    size = 'content',
+    footer,
+    animatedIndex,
+    animatedPosition,
+    onBack,
+    onClose,
+    children,
+  }: SheetPanelProps) => {
+    const insets = useSafeAreaInsets();
+    const { width } = useWindowLayout();
 
-  return (
-    <BottomSheet
-      // An accessible container would hide its children from VoiceOver.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      enablePanDownToClose
-      enableDynamicSizing={size === 'content'}
-      snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
-      topInset={insets.top + SPACING.small}
-      animationConfigs={SPRING.sheet}
-      animatedIndex={animatedIndex}
-      animatedPosition={animatedPosition}
-      keyboardBlurBehavior="restore"
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      style={{ marginHorizontal: Math.max((width - MAX_COLUMN_WIDTH) / 2, 0) }}
-      onClose={onClose}
-    >
-      <View
-        role="dialog"
-        aria-label={title}
-        aria-modal
-        // A change of flattening would move a focused input, which closes the keyboard.
-        collapsable={false}
-        {...(!isTop && COVERED_PROPS)}
-        onAccessibilityEscape={onBack ?? onClose}
-        style={styles.dialog}
+    return (
+      <BottomSheet
+        // An accessible container would hide its children from VoiceOver.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableDynamicSizing={size === 'content'}
+        snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
+        topInset={insets.top + SPACING.small}
+        animationConfigs={SPRING.sheet}
+        animatedIndex={animatedIndex}
+        animatedPosition={animatedPosition}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        style={{
+          marginHorizontal: Math.max((width - MAX_COLUMN_WIDTH) / 2, 0),
+        }}
+        onClose={onClose}
       >
-        <IsInSheetContext value>
-          <SheetBody
-            size={size}
-            header={<SheetHeader title={title} onBack={onBack} />}
-            footer={footer}
-          >
-            {children}
-          </SheetBody>
-        </IsInSheetContext>
-      </View>
-    </BottomSheet>
-  );
-};
+        <View
+          role="dialog"
+          aria-label={title}
+          aria-modal
+          // A flattened view would receive no escape gesture.
+          collapsable={false}
+          onAccessibilityEscape={onBack ?? onClose}
+          style={styles.dialog}
+        >
+          <IsInSheetContext value>
+            <SheetBody
+              size={size}
+              header={<SheetHeader title={title} onBack={onBack} />}
+              footer={footer}
+            >
+              {children}
+            </SheetBody>
+          </IsInSheetContext>
+        </View>
+      </BottomSheet>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   dialog: { flex: 1 },

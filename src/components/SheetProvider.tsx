@@ -6,8 +6,7 @@ import {
   type SheetStack,
 } from '../hooks/useSheetStack';
 import { useStableCallback } from '../hooks/useStableCallback';
-import SheetLayer from './SheetLayer';
-import { COVERED_PROPS } from './SheetPanel';
+import SheetLayer, { COVERED_PROPS } from './SheetLayer';
 
 interface SheetProviderProps {
   children: ReactNode;
